@@ -12,8 +12,9 @@ export function createConnectivity(apiBaseUrl: string): Connectivity {
   return {
     subscribe: listener =>
       NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-        // Each flag is null while it is unknown.
-        listener(isConnected !== false && isInternetReachable !== false);
+        // Each flag is null while it is unknown. For an unknown isConnected, NetInfo sets
+        // isInternetReachable to false without probing.
+        listener(isConnected === null || (isConnected && isInternetReachable !== false));
       }),
   };
 }
