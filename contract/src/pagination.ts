@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const MAX_PAGE_SIZE = 100;
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(30),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+/** The parameters of a list query other than its paging. */
+export type ListFilter<Query extends PageQuery> = Omit<Query, keyof PageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
