@@ -1,0 +1,33 @@
+CREATE TABLE groups (
+  institution_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  name text NOT NULL,
+  owner_id uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (institution_id, id),
+  FOREIGN KEY (institution_id, owner_id) REFERENCES members
+);
+
+-- The owner has a row too.
+CREATE TABLE group_members (
+  institution_id uuid NOT NULL,
+  group_id uuid NOT NULL,
+  member_id uuid NOT NULL,
+  PRIMARY KEY (institution_id, group_id, member_id),
+  FOREIGN KEY (institution_id, group_id) REFERENCES groups ON DELETE CASCADE,
+  FOREIGN KEY (institution_id, member_id) REFERENCES members
+);
+CREATE INDEX group_members_by_member ON group_members (institution_id, member_id, group_id);
+
+CREATE TABLE group_invitations (
+  institution_id uuid NOT NULL,
+  group_id uuid NOT NULL,
+  member_id uuid NOT NULL,
+  invited_by uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (institution_id, group_id, member_id),
+  FOREIGN KEY (institution_id, group_id) REFERENCES groups ON DELETE CASCADE,
+  FOREIGN KEY (institution_id, member_id) REFERENCES members,
+  FOREIGN KEY (institution_id, invited_by) REFERENCES members
+);
+CREATE INDEX group_invitations_by_member ON group_invitations (institution_id, member_id);

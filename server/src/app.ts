@@ -1,0 +1,39 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import packageJson from '../package.json' with { type: 'json' };
+import type { Dependencies } from './context';
+import { AppError } from './errors';
+import { requireSession } from './http/authentication';
+import { limitJsonBody } from './http/bodyLimit';
+import { respondWithError } from './http/errorResponse';
+import { trackRequests } from './http/requestTracking';
+import type { MemberEnvironment } from './http/router';
+import { memberRouters, publicRouters } from './modules/routers';
+import { createValidationError } from './validation';
+
+export function createApp(dependencies: Dependencies): OpenAPIHono<MemberEnvironment> {
+  const app = new OpenAPIHono<MemberEnvironment>({
+    defaultHook: result => {
+      if (result.success) return;
+      throw createValidationError(result.error.issues, Reflect.get(result, 'data'));
+    },
+  });
+  app.onError(respondWithError);
+  app.notFound(c => respondWithError(new AppError('not_found', 'no route has this path'), c));
+  app.use(trackRequests(dependencies), limitJsonBody);
+
+  app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
+    type: 'http',
+    scheme: 'bearer',
+  });
+  app.doc31('/openapi.json', {
+    openapi: '3.1.0',
+    info: { title: 'Sivitas API', version: packageJson.version },
+    servers: [{ url: dependencies.config.publicUrl }],
+    security: [{ session: [] }],
+  });
+
+  for (const router of publicRouters) app.route('/', router);
+  app.use(requireSession);
+  for (const router of memberRouters) app.route('/', router);
+  return app;
+}

@@ -1,0 +1,102 @@
+import type { Pool, PoolClient, QueryConfig, QueryResult, QueryResultRow } from 'pg';
+import { createUnavailableError, translateDatabaseError } from './errors';
+
+type CommitCallback = () => Promise<void>;
+
+interface OpenTransaction {
+  client: PoolClient;
+  commitCallbacks: CommitCallback[];
+}
+
+const statementNameByText = new Map<string, string>();
+
+function getStatementName(text: string): string {
+  const name = statementNameByText.get(text) ?? `statement_${statementNameByText.size}`;
+  statementNameByText.set(text, name);
+  return name;
+}
+
+/**
+ * Runs SQL on the pool or inside one transaction. Each distinct `text` becomes a named prepared
+ * statement, so `text` must never contain a value.
+ */
+export class Database {
+  constructor(
+    readonly pool: Pool,
+    private readonly transaction?: OpenTransaction,
+  ) {}
+
+  async queryRows<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<Row[]> {
+    return (await this.sendQuery<Row>({ name: getStatementName(text), text, values })).rows;
+  }
+
+  async queryFirstRow<Row extends QueryResultRow>(
+    text: string,
+    values?: unknown[],
+  ): Promise<Row | undefined> {
+    return (await this.queryRows<Row>(text, values))[0];
+  }
+
+  /** For a statement that always returns a row, such as an aggregate or INSERT ... RETURNING. */
+  async queryOneRow<Row extends QueryResultRow>(text: string, values?: unknown[]): Promise<Row> {
+    const row = await this.queryFirstRow<Row>(text, values);
+    if (!row) throw new Error(`expected one row from: ${text}`);
+    return row;
+  }
+
+  /** Plans the statement for these `values`. For searches, whose best plan depends on the text. */
+  async queryUnprepared<Row extends QueryResultRow>(
+    text: string,
+    values?: unknown[],
+  ): Promise<Row[]> {
+    return (await this.sendQuery<Row>({ text, values })).rows;
+  }
+
+  /** Returns the number of affected rows. */
+  async execute(text: string, values?: unknown[]): Promise<number> {
+    return (await this.sendQuery({ name: getStatementName(text), text, values })).rowCount ?? 0;
+  }
+
+  /** Commits when `work` resolves and rolls back when it rejects. A nested call joins the outer. */
+  async runInTransaction<Result>(work: (database: Database) => Promise<Result>): Promise<Result> {
+    if (this.transaction) return work(this);
+
+    const client = await this.pool.connect().catch((error: unknown) => {
+      throw createUnavailableError(error);
+    });
+    const commitCallbacks: CommitCallback[] = [];
+    const database = new Database(this.pool, { client, commitCallbacks });
+    let result: Result;
+    try {
+      await database.queryUnprepared('BEGIN');
+      result = await work(database);
+      await database.queryUnprepared('COMMIT');
+    } catch (error) {
+      // Passing an error to release() destroys a connection that could not roll back.
+      await client.query('ROLLBACK').then(
+        () => client.release(),
+        (rollbackError: Error) => client.release(rollbackError),
+      );
+      throw error;
+    }
+    client.release();
+    for (const callback of commitCallbacks) await callback();
+    return result;
+  }
+
+  /** Defers a side effect until the current transaction has committed. It must not reject. */
+  runAfterCommit(callback: CommitCallback): void {
+    if (!this.transaction) throw new Error('runAfterCommit requires an open transaction');
+    this.transaction.commitCallbacks.push(callback);
+  }
+
+  private async sendQuery<Row extends QueryResultRow>(
+    query: QueryConfig,
+  ): Promise<QueryResult<Row>> {
+    try {
+      return await (this.transaction?.client ?? this.pool).query<Row>(query);
+    } catch (error) {
+      throw translateDatabaseError(error);
+    }
+  }
+}

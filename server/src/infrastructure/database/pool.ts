@@ -1,0 +1,31 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+function createTypeParsers(): pg.TypeOverrides {
+  const { builtins } = pg.types;
+  const parsers = new pg.TypeOverrides();
+  // pg's default turns a DATE into local midnight, which serializes a day early east of UTC.
+  parsers.setTypeParser(builtins.DATE, text => text);
+  parsers.setTypeParser(builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
+  // Counts, and decimals with two places, survive the round trip through a double.
+  parsers.setTypeParser(builtins.INT8, Number);
+  parsers.setTypeParser(builtins.NUMERIC, Number);
+  return parsers;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
+    types: createTypeParsers(),
+  });
+  // Without these listeners, a dropped connection is an uncaught exception.
+  pool.on('error', error => logger.warn(`idle database connection failed: ${error.message}`));
+  pool.on('connect', client => {
+    client.on('error', error => logger.warn(`database connection failed: ${error.message}`));
+  });
+  return pool;
+}

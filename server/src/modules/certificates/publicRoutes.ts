@@ -1,0 +1,3 @@
+import { createPublicRouter } from '../../http/router';
+
+export const certificatePageRouter = createPublicRouter();

@@ -1,0 +1,3 @@
+import { createMemberRouter } from '../../http/router';
+
+export const gradeRouter = createMemberRouter();

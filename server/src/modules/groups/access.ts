@@ -1,0 +1,17 @@
+import type { MemberContext } from '../../context';
+import { AppError, requireFound } from '../../errors';
+import { findGroupRelation } from './repository';
+
+/** Admits the group's members and admins. `canManage` is true for its owner and admins. */
+export async function assertCanReadGroup(
+  context: MemberContext,
+  groupId: string,
+): Promise<{ canManage: boolean }> {
+  const { actor } = context;
+  const relation = requireFound(await findGroupRelation(context, groupId), `group ${groupId}`);
+  const canManage = actor.role === 'admin' || actor.id === relation.ownerId;
+  if (!canManage && !relation.isMember) {
+    throw new AppError('forbidden', `member ${actor.id} is not in group ${groupId}`);
+  }
+  return { canManage };
+}

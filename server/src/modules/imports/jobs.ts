@@ -1,0 +1,3 @@
+import type { Job } from '../../infrastructure/jobQueue';
+
+export const importJobs: Job[] = [];

@@ -1,0 +1,49 @@
+import {
+  idSchema,
+  timestampSchema,
+  type Notification,
+  type NotificationContent,
+  type Page,
+  type PageQuery,
+} from '@sivitas/contract';
+import { z } from 'zod';
+import type { InstitutionContext, MemberContext } from '../../context';
+import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
+
+interface NotificationRow {
+  id: string;
+  content: NotificationContent;
+  createdAt: string;
+  readAt: string | null;
+}
+
+const sortKeySchema = z.tuple([timestampSchema, idSchema]);
+
+export async function insertNotifications(
+  { database, institutionId, now }: InstitutionContext,
+  memberIds: string[],
+  content: NotificationContent,
+): Promise<void> {
+  await database.execute(
+    `INSERT INTO notifications (institution_id, member_id, content, created_at)
+     SELECT $1, unnest($2::uuid[]), $3, $4`,
+    [institutionId, memberIds, content, now],
+  );
+}
+
+export async function selectNotifications(
+  { database, institutionId, actor }: MemberContext,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Notification>> {
+  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const rows = await database.queryRows<NotificationRow>(
+    `SELECT id, content, created_at AS "createdAt", read_at AS "readAt"
+     FROM notifications
+     WHERE institution_id = $1 AND member_id = $2 AND (created_at, id) < ($3, $4)
+     ORDER BY created_at DESC, id DESC
+     LIMIT $5`,
+    [institutionId, actor.id, beforeTime, beforeId, limit + 1],
+  );
+  const notifications = rows.map(({ content, ...row }) => ({ ...row, ...content }));
+  return createPage(notifications, limit, ({ createdAt, id }) => [createdAt, id]);
+}

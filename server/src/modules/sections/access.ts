@@ -1,0 +1,41 @@
+import type { MemberContext } from '../../context';
+import { AppError, requireFound } from '../../errors';
+import { findSectionRelation, type SectionRelation } from './accessRepository';
+
+export interface SectionAccess extends SectionRelation {
+  /** Whether the actor teaches the section or is an admin. */
+  canManage: boolean;
+}
+
+/** Admits the section's actively enrolled students, its lecturer and admins. */
+export async function assertCanReadSection(
+  context: MemberContext,
+  sectionId: string,
+): Promise<SectionAccess> {
+  const { actor } = context;
+  const relation = requireFound(
+    await findSectionRelation(context, sectionId),
+    `section ${sectionId}`,
+  );
+  const isLecturer = actor.id === relation.lecturerId && actor.role !== 'student';
+  const canManage = actor.role === 'admin' || isLecturer;
+  if (!canManage && !relation.isEnrolled) {
+    throw new AppError('forbidden', `member ${actor.id} is not in section ${sectionId}`);
+  }
+  return { ...relation, canManage };
+}
+
+/** Admits the section's lecturer and admins. */
+export async function assertCanManageSection(
+  context: MemberContext,
+  sectionId: string,
+): Promise<SectionAccess> {
+  const access = await assertCanReadSection(context, sectionId);
+  if (!access.canManage) {
+    throw new AppError(
+      'forbidden',
+      `member ${context.actor.id} does not teach section ${sectionId}`,
+    );
+  }
+  return access;
+}
