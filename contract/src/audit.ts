@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const auditRecordSchema = z.object({
+export const auditRecordSchema = z.object({
   entityType: z.enum(['member', 'term', 'course', 'section', 'enrollment', 'activity', 'grade']),
   entityId: z.string(),
   /** The record's name at the time of the change, which outlives a deletion. */

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { createTextSchema, timestampSchema } from './primitives';
+import { createTextSchema, parseDecimal, timestampSchema } from './primitives';
 
 it.each([
   ['a NUL byte', 'a\0b'],
@@ -23,3 +23,13 @@ it.each(['tomorrow', '0000-01-01T00:00:00Z', '2027-02-30T00:00:00Z'])(
     expect(timestampSchema.safeParse(text).success).toBe(false);
   },
 );
+
+it.each([
+  ['85,5', 85.5],
+  [' 85.5 ', 85.5],
+  ['', null],
+  ['1e2', NaN],
+  ['8,5,5', NaN],
+])('parseDecimal("%s") is %s', (text, expectedValue) => {
+  expect(parseDecimal(text)).toBe(expectedValue);
+});

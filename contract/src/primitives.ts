@@ -39,3 +39,10 @@ export const searchQuerySchema = createOptionalTextSchema(100).optional();
 
 export const languageSchema = z.enum(['en', 'id']);
 export type Language = z.infer<typeof languageSchema>;
+
+/** Reads `85,5` and `85.5` alike. Returns null for blank text and NaN for any other text. */
+export function parseDecimal(text: string): number | null {
+  const trimmed = text.trim();
+  if (trimmed === '') return null;
+  return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) ? Number(trimmed.replace(',', '.')) : NaN;
+}

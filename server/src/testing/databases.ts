@@ -10,9 +10,14 @@ const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sivita
 const ENV_FILE_PATH = join(import.meta.dirname, '../../../.env');
 const INSUFFICIENT_PRIVILEGE = '42501';
 
+/** Adds the variables of the optional `.env` that the environment does not already set. */
+export function loadEnvironmentFile(): void {
+  if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
+}
+
 /** Reads DATABASE_URL from the environment, then from `.env`, then the default. */
 export function getDevelopmentDatabaseUrl(): string {
-  if (existsSync(ENV_FILE_PATH)) process.loadEnvFile(ENV_FILE_PATH);
+  loadEnvironmentFile();
   return process.env.DATABASE_URL ?? DEFAULT_DATABASE_URL;
 }
 

@@ -15,7 +15,7 @@ function createTypeParsers(): pg.TypeOverrides {
   return parsers;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, logger: Pick<Logger, 'warn'>): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

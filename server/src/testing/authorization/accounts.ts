@@ -13,6 +13,7 @@ export const publicRoutes = [
 export const authorizationCases: AuthorizationCase[] = [
   { route: 'DELETE /auth/session', allowed: ALL_MEMBERS },
   { route: 'GET /me', allowed: ALL_MEMBERS },
+  { route: 'PATCH /me', allowed: ALL_MEMBERS, arrangeRequest: () => ({ body: { bio: 'Halo' } }) },
   { route: 'GET /members', allowed: ALL_MEMBERS },
   {
     route: 'GET /members/{id}',
