@@ -64,10 +64,6 @@ export default defineConfig(
   js.configs.recommended,
   { files: ['**/*.{js,cjs,mjs}'], languageOptions: { globals: globals.node } },
   {
-    files: ['mobile/index.js'],
-    languageOptions: { parserOptions: { ecmaFeatures: { jsx: true } } },
-  },
-  {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [tseslint.configs.strict],
     rules: {

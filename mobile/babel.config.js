@@ -10,7 +10,7 @@ module.exports = {
   plugins: [
     // zod uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
-    ['module-resolver', { alias }],
+    ['module-resolver', { alias, extensions: ['.ts', '.tsx', '.js'] }],
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],

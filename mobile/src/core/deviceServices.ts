@@ -121,6 +121,8 @@ export interface DeviceServices {
   /** Opens the encrypted storage. Rejects when the encryption key cannot be read. */
   openStorage(): Promise<KeyValueStorage>;
   hideSplash(): Promise<void>;
+  /** Makes system dialogs and pickers follow the app's theme. */
+  setNativeTheme(theme: 'light' | 'dark' | 'system'): void;
   connectivity: Connectivity;
   pickers: Pickers;
   fileTransfer: FileTransfer;

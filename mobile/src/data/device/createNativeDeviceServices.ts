@@ -7,6 +7,7 @@ import { fileTransfer } from './fileTransfer';
 import { pickImage } from './imagePicker';
 import { links } from './links';
 import { localFiles } from './localFiles';
+import { setNativeTheme } from './nativeTheme';
 import { hideSplash } from './splash';
 import { openStorage } from './storage';
 
@@ -14,6 +15,7 @@ export function createNativeDeviceServices(apiBaseUrl: string): DeviceServices {
   return {
     openStorage,
     hideSplash,
+    setNativeTheme,
     connectivity: createConnectivity(apiBaseUrl),
     pickers: { pickDocument, pickImage },
     fileTransfer,

@@ -1,0 +1,4 @@
+import type { AnnouncementRoutes } from '@core/routes/announcements';
+import type { RouteDefinitions } from './routeDefinition';
+
+export const announcementRoutes: Partial<RouteDefinitions<AnnouncementRoutes>> = {};

@@ -1,0 +1,4 @@
+import type { GradeRoutes } from '@core/routes/grades';
+import type { RouteDefinitions } from './routeDefinition';
+
+export const gradeRoutes: Partial<RouteDefinitions<GradeRoutes>> = {};

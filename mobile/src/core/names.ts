@@ -1,0 +1,35 @@
+// Titles before a name end in a period (Prof., Dr., Ir., Hj.). I and Ni are Balinese prefixes.
+const TITLE_PATTERN = /\.$|^(prof|dr|drs|dra|ir|hj)$/i;
+const PREFIX_PATTERN = /^(i|ni)$/i;
+
+function listNameWords(fullName: string): string[] {
+  // Degrees follow a comma.
+  const words = fullName.replace(/,.*/, '').replace(/\./g, '. ').split(/\s+/).filter(Boolean);
+  const untitledWords = words.filter(word => !TITLE_PATTERN.test(word));
+  return untitledWords.length > 0 ? untitledWords : words;
+}
+
+export function getInitials(fullName: string): string {
+  const [firstWord = '', ...otherWords] = listNameWords(fullName);
+  const letters = [firstWord, otherWords.at(-1) ?? ''].map(word => Array.from(word)[0]);
+  return letters.join('').toUpperCase();
+}
+
+export function getGivenName(fullName: string): string {
+  return listNameWords(fullName).find(word => !PREFIX_PATTERN.test(word)) ?? fullName;
+}
+
+function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|[!-/:-@[-`{-~‘’]/g, '')
+    .toLowerCase();
+}
+
+/** Filters a list on the phone, ignoring case, accents and punctuation as the directory does. */
+export function matchesSearch(text: string, query: string): boolean {
+  const normalizedText = normalizeSearchText(text);
+  return normalizeSearchText(query)
+    .split(/\s+/)
+    .every(word => normalizedText.includes(word));
+}

@@ -1,0 +1,4 @@
+export type CheckInRoutes = {
+  Registrants: { activityId: string };
+  ActivityHistory: undefined;
+};

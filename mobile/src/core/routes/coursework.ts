@@ -1,0 +1,3 @@
+export type CourseworkRoutes = {
+  AssignmentDetail: { sectionId: string; assignmentId: string };
+};

@@ -1,0 +1,4 @@
+export type GradeRoutes = {
+  GradeEditor: { sectionId: string };
+  Transcript: undefined;
+};

@@ -1,0 +1,4 @@
+export type GroupRoutes = {
+  GroupDetail: { groupId: string };
+  PendingWrites: undefined;
+};

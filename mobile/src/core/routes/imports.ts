@@ -1,0 +1,5 @@
+export type ImportRoutes = {
+  Import: undefined;
+  GradeExport: undefined;
+  GradebookSpreadsheet: { sectionId: string };
+};

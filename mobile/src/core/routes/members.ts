@@ -1,0 +1,3 @@
+export type MemberRoutes = {
+  MemberProfile: { memberId: string };
+};

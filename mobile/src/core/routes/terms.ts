@@ -1,0 +1,4 @@
+export type TermRoutes = {
+  Terms: undefined;
+  TermForm: { termId?: string };
+};

@@ -1,0 +1,5 @@
+import { Appearance } from 'react-native';
+
+export function setNativeTheme(theme: 'light' | 'dark' | 'system'): void {
+  Appearance.setColorScheme(theme === 'system' ? 'auto' : theme);
+}

@@ -1,0 +1,17 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/** The current time, updated every `intervalMs` and when the app returns to the foreground. */
+export function useNow(intervalMs = 30_000): Date {
+  const [now, setNow] = useState(() => new Date());
+  useEffect(() => {
+    const updateNow = (): void => setNow(new Date());
+    const timer = setInterval(updateNow, intervalMs);
+    const subscription = AppState.addEventListener('change', updateNow);
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, [intervalMs]);
+  return now;
+}

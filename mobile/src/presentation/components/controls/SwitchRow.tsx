@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { brandColors, useTheme } from '@presentation/theme';
+import { Card } from '../display/Card';
+import { Text } from '../display/Text';
+import { Column, Row } from '../layout/Stack';
+
+export interface SwitchRowProps {
+  label: string;
+  hint?: string;
+  value: boolean;
+  onChange(value: boolean): void;
+  isDisabled?: boolean;
+}
+
+export function SwitchRow({ label, hint, value, onChange, isDisabled }: SwitchRowProps): ReactNode {
+  const { hues } = useTheme();
+  return (
+    <Card>
+      <Row gap="md">
+        <Column fill>
+          <Text variant="bodyStrong">{label}</Text>
+          {hint ? <Text variant="secondary">{hint}</Text> : null}
+        </Column>
+        <Switch
+          accessibilityLabel={label}
+          value={value}
+          onValueChange={onChange}
+          disabled={isDisabled}
+          trackColor={{ true: hues.indigo.solid, false: hues.gray.solid }}
+          thumbColor={brandColors.onHero}
+        />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,19 @@
+import { useState, type ReactNode } from 'react';
+import type { ApiQuery } from '@hooks/api/useApiQuery';
+import { QueryFallbackScreen } from '../layout/FallbackScreens';
+
+interface EditLoaderProps<Data> {
+  title: string;
+  query: ApiQuery<Data>;
+  children(record: Data): ReactNode;
+}
+
+/**
+ * Shows an edit form once its record has been reloaded. A form reads its default values once, so
+ * starting from a cached record would save outdated values over newer ones.
+ */
+export function EditLoader<Data>({ title, query, children }: EditLoaderProps<Data>): ReactNode {
+  const [mountTimeMs] = useState(Date.now);
+  if (query.data !== undefined && query.dataUpdatedAt >= mountTimeMs) return children(query.data);
+  return <QueryFallbackScreen title={title} query={query} skeleton="form" />;
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, TabHeader } from '@presentation/components';
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('common.tabs.Home')} />}>{null}</Screen>;
+}
