@@ -23,7 +23,7 @@ interface StackOptions {
   apiPort: number;
   oidcPort: number;
   clock?: Clock;
-  loadPreviewBundle?: LoadBundle;
+  loadPreviewBundle: LoadBundle;
 }
 
 export interface Stack {
@@ -65,7 +65,7 @@ export async function startStack(options: StackOptions): Promise<Stack> {
 
   const faultInjection = createFaultInjection();
   const api = createApp(dependencies);
-  if (options.loadPreviewBundle) site.route('/', createPreviewSite(options.loadPreviewBundle));
+  site.route('/', createPreviewSite(options.loadPreviewBundle));
   site.route('/dev/mail', createMailInbox(smtpServer.messages));
   site.route('/dev/faults', faultInjection.controls);
   site.all('*', faultInjection.middleware, c => api.fetch(c.req.raw, c.env));

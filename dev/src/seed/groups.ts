@@ -1,0 +1,5 @@
+import type { SeedContext } from './seedContext';
+
+export async function seedGroups(context: SeedContext): Promise<void> {
+  void context;
+}

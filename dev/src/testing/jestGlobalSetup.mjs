@@ -1,0 +1,5 @@
+import { launchTestStack } from './stackLauncher.mjs';
+
+export default async function startTestStack() {
+  globalThis.stopTestStack = await launchTestStack({});
+}

@@ -1,0 +1,3 @@
+export default function stopTestStack() {
+  return globalThis.stopTestStack();
+}

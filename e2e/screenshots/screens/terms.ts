@@ -1,0 +1,26 @@
+import { pressButton } from '../../support/app';
+import type { Shot } from '../shot';
+
+export const shots: Shot[] = [
+  {
+    name: 'list',
+    login: 'admin',
+    link: 'admin/terms',
+    states: ['loading', 'empty', 'error', 'denied'],
+  },
+  {
+    name: 'activate',
+    login: 'admin',
+    link: 'admin/terms',
+    async prepare(page, t): Promise<void> {
+      await pressButton(page, /Ganjil/);
+      await pressButton(page, t('terms.activate'));
+    },
+  },
+  {
+    name: 'form-errors',
+    login: 'admin',
+    link: 'admin/terms/form',
+    prepare: (page, t) => pressButton(page, t('terms.create')),
+  },
+];

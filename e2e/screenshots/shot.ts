@@ -1,0 +1,27 @@
+import type { Page } from '@playwright/test';
+import type { TestLoginName } from '@sivitas/dev/testLogins';
+import type { ApiClient } from '@sivitas/server/testing/apiClient';
+import type { TFunction } from 'i18next';
+
+/** States that are produced by altering the server's answers. See variants.ts. */
+export type ShotState = 'loading' | 'empty' | 'error' | 'denied';
+
+/** One screen or sheet of the sample campus, as one test login sees it. */
+export interface Shot {
+  name: string;
+  /** Omit it for the signed-out app. */
+  login?: TestLoginName;
+  /** The deep link path, or a function that finds it through the login's own API access. */
+  link?: string | ((api: ApiClient) => Promise<string>);
+  states?: ShotState[];
+  /** Leads from the linked screen to the picture. It must save nothing, because shots share data. */
+  prepare?(page: Page, t: TFunction): Promise<unknown>;
+}
+
+/** Returns the id of the first item of the list at `path` whose JSON contains `text`. */
+export async function findItemId(api: ApiClient, path: string, text: string): Promise<string> {
+  const items: { id: string }[] = (await api.get(path)).body.items ?? [];
+  const item = items.find(candidate => JSON.stringify(candidate).includes(text));
+  if (!item) throw new Error(`no item of ${path} contains "${text}"`);
+  return item.id;
+}
