@@ -15,6 +15,7 @@ export * from './controls/choice';
 export * from './display/Badge';
 export * from './display/Card';
 export * from './display/Icon';
+export * from './display/LinkedText';
 export * from './display/ListRow';
 export * from './display/Notice';
 export * from './display/ProgressBar';
