@@ -15,6 +15,7 @@ export * from './enrollments';
 export * from './errors';
 export * from './fieldIssues';
 export * from './files';
+export * from './gradeCalculations';
 export * from './grades';
 export * from './groups';
 export * from './home';
