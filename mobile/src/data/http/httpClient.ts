@@ -140,8 +140,8 @@ export function createHttpClient(options: HttpClientOptions): HttpClient {
         );
         if (!response.file) throw createResponseError(response.status, parseJson(response.body));
         // A Wi-Fi login page also answers 200.
-        if (!response.headers['content-type']?.startsWith(mimeType)) {
-          throw new ApiError('offline', `expected Content-Type ${mimeType}`);
+        if (response.headers['content-type']?.startsWith('text/html')) {
+          throw new ApiError('offline', `expected Content-Type ${mimeType}, received text/html`);
         }
         return response.file;
       }),
