@@ -17,9 +17,13 @@ CREATE TABLE courses (
   title text NOT NULL,
   credits integer NOT NULL CHECK (credits BETWEEN 1 AND 6),
   unit text NOT NULL,
+  search_text text NOT NULL GENERATED ALWAYS AS (
+    normalize_search_text(title || ' ' || code || ' ' || unit)
+  ) STORED,
   PRIMARY KEY (institution_id, id)
 );
 CREATE UNIQUE INDEX courses_code_unique ON courses (institution_id, lower(code));
+CREATE INDEX courses_by_title ON courses (institution_id, title, id);
 
 CREATE TABLE sections (
   institution_id uuid NOT NULL,
@@ -34,25 +38,37 @@ CREATE TABLE sections (
   meetings jsonb NOT NULL,
   grades_published_at timestamptz(3),
   PRIMARY KEY (institution_id, id),
+  UNIQUE (institution_id, term_id, id),
   FOREIGN KEY (institution_id, course_id) REFERENCES courses,
   FOREIGN KEY (institution_id, term_id) REFERENCES terms,
   FOREIGN KEY (institution_id, lecturer_id) REFERENCES members
 );
 CREATE UNIQUE INDEX sections_name_unique ON sections (institution_id, course_id, term_id, lower(name));
 CREATE INDEX sections_by_lecturer ON sections (institution_id, lecturer_id, term_id);
-CREATE INDEX sections_by_term ON sections (institution_id, term_id);
 
 CREATE TABLE enrollments (
   institution_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   section_id uuid NOT NULL,
+  -- A copy of the section's term_id, so that reading one term skips a student's earlier terms.
+  term_id uuid NOT NULL,
   student_id uuid NOT NULL,
   status text NOT NULL CHECK (status IN ('active', 'dropped')),
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (institution_id, id),
   UNIQUE (institution_id, section_id, student_id),
-  FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE,
+  FOREIGN KEY (institution_id, term_id, section_id) REFERENCES sections (institution_id, term_id, id)
+    ON UPDATE CASCADE ON DELETE CASCADE,
   FOREIGN KEY (institution_id, student_id) REFERENCES members
 );
-CREATE INDEX enrollments_by_student ON enrollments (institution_id, student_id, section_id)
+CREATE INDEX enrollments_by_student ON enrollments (institution_id, student_id, term_id, section_id)
   WHERE status = 'active';
+
+CREATE FUNCTION copy_section_term_id() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  SELECT term_id INTO NEW.term_id FROM sections
+  WHERE institution_id = NEW.institution_id AND id = NEW.section_id;
+  RETURN NEW;
+END $$;
+CREATE TRIGGER enrollments_default_term_id BEFORE INSERT ON enrollments
+  FOR EACH ROW WHEN (NEW.term_id IS NULL) EXECUTE FUNCTION copy_section_term_id();

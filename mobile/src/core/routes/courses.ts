@@ -1,11 +1,13 @@
-export type CourseTab =
-  | 'overview'
-  | 'materials'
-  | 'announcements'
-  | 'discussion'
-  | 'assignments'
-  | 'attendance'
-  | 'grades';
+export const COURSE_TABS = [
+  'overview',
+  'materials',
+  'announcements',
+  'discussion',
+  'assignments',
+  'attendance',
+  'grades',
+] as const;
+export type CourseTab = (typeof COURSE_TABS)[number];
 
 export type CourseRoutes = {
   CourseDetail: { sectionId: string; tab?: CourseTab };

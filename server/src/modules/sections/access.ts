@@ -8,21 +8,29 @@ export interface SectionAccess extends SectionRelation {
 }
 
 /** Admits the section's actively enrolled students, its lecturer and admins. */
-export async function assertCanReadSection(
-  context: MemberContext,
+export function requireSectionAccess(
+  { actor }: MemberContext,
   sectionId: string,
-): Promise<SectionAccess> {
-  const { actor } = context;
-  const relation = requireFound(
-    await findSectionRelation(context, sectionId),
-    `section ${sectionId}`,
-  );
+  relation: SectionRelation,
+): SectionAccess {
   const isLecturer = actor.id === relation.lecturerId && actor.role !== 'student';
   const canManage = actor.role === 'admin' || isLecturer;
   if (!canManage && !relation.isEnrolled) {
     throw new AppError('forbidden', `member ${actor.id} is not in section ${sectionId}`);
   }
   return { ...relation, canManage };
+}
+
+/** Loads the actor's relation to the section and applies `requireSectionAccess`. */
+export async function assertCanReadSection(
+  context: MemberContext,
+  sectionId: string,
+): Promise<SectionAccess> {
+  const relation = requireFound(
+    await findSectionRelation(context, sectionId),
+    `section ${sectionId}`,
+  );
+  return requireSectionAccess(context, sectionId, relation);
 }
 
 /** Admits the section's lecturer and admins. */
