@@ -16,11 +16,18 @@ CREATE TABLE activities (
   published_at timestamptz(3),
   poster_file_id uuid,
   certificates_enabled boolean NOT NULL DEFAULT false,
+  -- The start_at that the latest reminder announced.
+  reminded_start_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,
+  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(title || ' ' || place)) STORED,
   PRIMARY KEY (institution_id, id),
   FOREIGN KEY (institution_id, organizer_id) REFERENCES members,
   FOREIGN KEY (institution_id, poster_file_id) REFERENCES files
 );
+CREATE INDEX activities_by_start ON activities (institution_id, start_at, id);
+CREATE INDEX activities_by_end ON activities (institution_id, end_at);
+CREATE INDEX activities_by_organizer ON activities (institution_id, organizer_id);
+CREATE INDEX activities_by_poster ON activities (poster_file_id) WHERE poster_file_id IS NOT NULL;
 
 CREATE TABLE activity_co_organizers (
   institution_id uuid NOT NULL,
@@ -30,12 +37,14 @@ CREATE TABLE activity_co_organizers (
   FOREIGN KEY (institution_id, activity_id) REFERENCES activities,
   FOREIGN KEY (institution_id, member_id) REFERENCES members
 );
+CREATE INDEX activity_co_organizers_by_member ON activity_co_organizers (institution_id, member_id, activity_id);
 
 CREATE TABLE activity_registrations (
   institution_id uuid NOT NULL,
   activity_id uuid NOT NULL,
   member_id uuid NOT NULL,
   created_at timestamptz(3) NOT NULL,
+  checked_in_at timestamptz(3),
   PRIMARY KEY (institution_id, activity_id, member_id),
   FOREIGN KEY (institution_id, activity_id) REFERENCES activities,
   FOREIGN KEY (institution_id, member_id) REFERENCES members
@@ -53,3 +62,4 @@ CREATE TABLE activity_waitlist_entries (
   FOREIGN KEY (institution_id, activity_id) REFERENCES activities,
   FOREIGN KEY (institution_id, member_id) REFERENCES members
 );
+CREATE INDEX activity_waitlist_entries_by_member ON activity_waitlist_entries (institution_id, member_id, activity_id);

@@ -1,0 +1,88 @@
+import {
+  idSchema,
+  timestampSchema,
+  hasActivityEnded,
+  type Activity,
+  type ActivityListQuery,
+  type ActivityView,
+  type Page,
+} from '@sivitas/contract';
+import { z } from 'zod';
+import type { MemberContext } from '../../context';
+import { createPage, decodeCursor, MAX_UUID, MIN_UUID } from '../../http/pagination';
+import {
+  ACTIVITY_COLUMNS,
+  CALLER_JOINS,
+  CAN_MANAGE,
+  CHECK_IN_COUNT,
+  IS_READABLE,
+  listCallerValues,
+  type ActivityRow,
+} from './activitySql';
+
+type ActivityListRow = ActivityRow & Pick<Activity, 'checkInCount'>;
+
+const sortKeySchema = z.tuple([z.enum(['upcoming', 'past']), timestampSchema, idSchema]);
+type SortKey = z.infer<typeof sortKeySchema>;
+
+const FIRST_UPCOMING_KEY: SortKey = ['upcoming', '-infinity', MIN_UUID];
+const FIRST_PAST_KEY: SortKey = ['past', 'infinity', MAX_UUID];
+
+const sqlByPeriod = {
+  upcoming: { condition: 'end_at > $4 AND (start_at, id) > ($5, $6)', order: 'start_at, id' },
+  past: {
+    condition: 'end_at <= $4 AND start_at < $4 AND (start_at, id) < ($5, $6)',
+    order: 'start_at DESC, id DESC',
+  },
+};
+
+const conditionByView: Record<ActivityView, string> = {
+  discover: `status IN ('open', 'closed')`,
+  mine: `id IN (
+    SELECT activity_id FROM activity_registrations WHERE institution_id = $1 AND member_id = $2
+    UNION ALL
+    SELECT activity_id FROM activity_waitlist_entries WHERE institution_id = $1 AND member_id = $2)`,
+  organizing: CAN_MANAGE,
+};
+
+function selectPeriod(
+  context: MemberContext,
+  { view, category, query }: ActivityListQuery,
+  [period, startAt, id]: SortKey,
+  rowCount: number,
+): Promise<ActivityListRow[]> {
+  const { condition, order } = sqlByPeriod[period];
+  // The page is cut before the joins, so that they run for its rows only.
+  return context.database.queryRows(
+    `SELECT ${ACTIVITY_COLUMNS}, ${view === 'organizing' ? CHECK_IN_COUNT : 'NULL'} AS "checkInCount"
+     FROM (
+       SELECT * FROM activities activity
+       WHERE ${IS_READABLE} AND ${condition} AND ${view ? conditionByView[view] : 'true'}
+         AND ($7::text IS NULL OR category = $7)
+         AND ($8::text IS NULL OR search_text LIKE ALL ((SELECT build_search_patterns($8))::text[]))
+       ORDER BY ${order}
+       LIMIT $9
+     ) activity ${CALLER_JOINS}
+     ORDER BY ${order}`,
+    [...listCallerValues(context), context.now, startAt, id, category, query || null, rowCount],
+  );
+}
+
+/** Activities that have not ended come first, soonest first. Past ones follow, latest first. */
+export async function selectActivities(
+  context: MemberContext,
+  query: ActivityListQuery,
+): Promise<Page<ActivityListRow>> {
+  const sortKey = decodeCursor(query.cursor, sortKeySchema) ?? FIRST_UPCOMING_KEY;
+  const [period] = sortKey;
+  const rowCount = query.limit + 1;
+  const rows = await selectPeriod(context, query, sortKey, rowCount);
+  if (period === 'upcoming' && rows.length < rowCount && query.view !== 'discover') {
+    rows.push(...(await selectPeriod(context, query, FIRST_PAST_KEY, rowCount - rows.length)));
+  }
+  return createPage(rows, query.limit, row => [
+    hasActivityEnded(row, context.now) ? 'past' : 'upcoming',
+    row.startAt,
+    row.id,
+  ]);
+}
