@@ -52,6 +52,9 @@ export const memberInputSchema = z.object({
 });
 export type MemberInput = z.infer<typeof memberInputSchema>;
 
+export const memberUpdateSchema = memberInputSchema.partial();
+export type MemberUpdate = z.infer<typeof memberUpdateSchema>;
+
 export const profileUpdateSchema = z
   .object({
     phone: createOptionalTextSchema(30)

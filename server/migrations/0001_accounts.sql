@@ -11,6 +11,10 @@ CREATE FUNCTION normalize_search_text(input text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN ' ' || regexp_replace(lower(unaccent('unaccent'::regdictionary, input)), '[[:punct:]]', '', 'g');
 
+CREATE FUNCTION normalize_untitled_name(full_name text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN normalize_search_text(regexp_replace(full_name, '^((prof|dr[asg]?|ir|hj?)[. ]+)+', '', 'i'));
+
 -- One LIKE pattern per word, longest first. A word of one or two characters has no trigram of its
 -- own, so it matches only the start of a word, which the trigram index does cover.
 CREATE FUNCTION build_search_patterns(query text) RETURNS text[]
@@ -66,6 +70,10 @@ CREATE TABLE members (
   sso_subject text,
   created_at timestamptz(3) NOT NULL,
   sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_search_text(full_name)) STORED,
+  -- Omits leading titles, so that the directory lists "Dr. Sri Rahayu" under S.
+  untitled_sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (
+    normalize_untitled_name(full_name)
+  ) STORED,
   search_text text NOT NULL GENERATED ALWAYS AS (
     normalize_search_text(full_name || ' ' || member_number || ' ' || unit)
   ) STORED,
@@ -74,8 +82,9 @@ CREATE TABLE members (
 );
 CREATE UNIQUE INDEX members_member_number_unique ON members (institution_id, lower(member_number));
 CREATE UNIQUE INDEX members_email_unique ON members (institution_id, lower(email));
-CREATE INDEX members_by_name ON members (institution_id, sort_name, id);
-CREATE INDEX members_by_role ON members (institution_id, role, sort_name, id);
+CREATE INDEX members_by_name ON members (institution_id, untitled_sort_name, id);
+CREATE INDEX members_by_role ON members (institution_id, role, untitled_sort_name, id);
+CREATE INDEX members_by_status ON members (institution_id, active);
 CREATE INDEX members_by_photo ON members (photo_file_id) WHERE photo_file_id IS NOT NULL;
 CREATE INDEX members_by_search_text ON members USING gin (search_text gin_trgm_ops);
 

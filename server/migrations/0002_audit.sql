@@ -13,3 +13,4 @@ CREATE TABLE audit_entries (
   FOREIGN KEY (institution_id, actor_id) REFERENCES members
 );
 CREATE INDEX audit_entries_by_entity_type ON audit_entries (institution_id, entity_type, created_at, id);
+CREATE INDEX audit_entries_by_entity ON audit_entries (institution_id, entity_id);

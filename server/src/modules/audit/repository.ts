@@ -1,5 +1,36 @@
-import type { AuditRecord } from '@sivitas/contract';
+import {
+  idSchema,
+  timestampSchema,
+  type AuditEntry,
+  type AuditListQuery,
+  type AuditRecord,
+  type Page,
+} from '@sivitas/contract';
+import { z } from 'zod';
 import type { InstitutionContext } from '../../context';
+import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
+
+const sortKeySchema = z.tuple([timestampSchema, idSchema]);
+
+export async function selectAuditEntries(
+  { database, institutionId }: InstitutionContext,
+  { entityType, entityId, cursor, limit }: AuditListQuery,
+): Promise<Page<AuditEntry>> {
+  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const rows = await database.queryUnprepared<AuditEntry>(
+    `SELECT id, entity_type AS "entityType", entity_id AS "entityId", entity_label AS "entityLabel",
+       action, changes, created_at AS "createdAt", actor_id AS "actorId",
+       (SELECT full_name FROM members WHERE institution_id = $1 AND id = entry.actor_id) AS "actorName"
+     FROM audit_entries entry
+     WHERE institution_id = $1 AND (created_at, id) < ($2, $3)
+       AND ($4::text IS NULL OR entity_type = $4)
+       AND ($5::uuid IS NULL OR entity_id = $5)
+     ORDER BY created_at DESC, id DESC
+     LIMIT $6`,
+    [institutionId, beforeTime, beforeId, entityType, entityId, limit + 1],
+  );
+  return createPage(rows, limit, entry => [entry.createdAt, entry.id]);
+}
 
 export async function insertAuditRecords(
   { database, institutionId, now }: InstitutionContext,

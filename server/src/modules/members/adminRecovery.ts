@@ -1,14 +1,8 @@
 import type { MemberInput } from '@sivitas/contract';
 import { runInTransaction, type InstitutionContext } from '../../context';
-import { recordAudit } from '../audit/recording';
-import { deleteMemberSessions } from '../auth/sessionRepository';
-import {
-  insertMember,
-  lockMemberByIdentifiers,
-  updateMember,
-  updateSsoSubject,
-  type MemberRow,
-} from './repository';
+import { requireFound } from '../../errors';
+import { applyMemberChanges, createMembers } from './changes';
+import { lockMemberByIdentifiers, type MemberRow } from './repository';
 
 /** An existing member becomes an active admin whose next sign-in may have a new subject. */
 export function createOrRecoverAdmin(
@@ -19,17 +13,15 @@ export function createOrRecoverAdmin(
     const before =
       (await lockMemberByIdentifiers(transaction, 'email', [input.email])) ??
       (await lockMemberByIdentifiers(transaction, 'memberNumber', [input.memberNumber]));
-    let after: MemberRow;
-    if (before) {
-      await updateMember(transaction, { ...before, ...input, unit: before.unit, active: true });
-      after = await updateSsoSubject(transaction, before.id, null);
-      await deleteMemberSessions(transaction, [before.id]);
-    } else {
-      after = await insertMember(transaction, input);
-    }
-    await recordAudit(transaction, [
-      { entityType: 'member', entityId: after.id, entityLabel: after.fullName, before, after },
-    ]);
-    return after;
+    const [admin] = before
+      ? await applyMemberChanges(transaction, [
+          {
+            before,
+            after: { ...before, ...input, unit: before.unit, active: true },
+            resetsSignIn: true,
+          },
+        ])
+      : await createMembers(transaction, [input]);
+    return requireFound(admin, `member ${input.memberNumber}`);
   });
 }

@@ -48,6 +48,19 @@ describe('GET /members', () => {
     expect(getNames(response)).toEqual(["Siti Nur'aini"]);
   });
 
+  it('orders and pages by name without its leading titles', async () => {
+    const { campus, ayu } = await createDirectory();
+    await insertMember(campus, { fullName: 'Prof. Dr. Rudi Wijaya' });
+    const firstPage = await ayu.api.get('/members?limit=3');
+
+    const response = await ayu.api.get(`/members?cursor=${firstPage.body.nextCursor}`);
+
+    expect([getNames(firstPage), getNames(response)]).toEqual([
+      ['Ayu Lestari', 'Renée Tampubolon', 'Prof. Dr. Rudi Wijaya'],
+      ["Siti Nur'aini"],
+    ]);
+  });
+
   it('hides deactivated members from a student who asks for them', async () => {
     const { campus, ayu } = await createDirectory();
     await insertMember(campus, { fullName: 'Dimas Hakim', active: false });

@@ -14,12 +14,15 @@ import type { WithPhotoFileId } from './summary';
 
 export type MemberRow = WithPhotoFileId<Member>;
 
-const MEMBER_COLUMNS = `id, institution_id AS "institutionId", member_number AS "memberNumber",
+export const MEMBER_COLUMNS = `id, institution_id AS "institutionId", member_number AS "memberNumber",
   full_name AS "fullName", email, phone, role, unit, photo_file_id AS "photoFileId", bio, active,
   can_organize AS "canOrganize", sso_subject IS NOT NULL AS "hasSsoSubject", language,
   created_at AS "createdAt"`;
 
-/** The cursor of a list ordered by (sort_name, id). It holds the full name and the member's id. */
+const INPUT_COLUMN_TYPES = `"memberNumber" text, "fullName" text, email text, role text, unit text,
+  active boolean, "canOrganize" boolean`;
+
+/** The cursor of a list ordered by name. It holds the full name and the member's id. */
 export const memberSortKeySchema = z.tuple([createOptionalTextSchema(200), idSchema]);
 
 export function findMember(
@@ -40,11 +43,11 @@ export async function selectMembers(
   const rows = await database.queryUnprepared<MemberRow>(
     `SELECT ${MEMBER_COLUMNS} FROM members
      WHERE institution_id = $1
-       AND (sort_name, id) > (normalize_search_text($2), $3)
+       AND (untitled_sort_name, id) > (normalize_untitled_name($2), $3)
        AND ($4::text IS NULL OR matches_search(search_text, $4))
        AND ($5::text IS NULL OR role = $5 OR ($5 = 'teaching' AND role <> 'student'))
        AND ($6::text IS NULL OR active = ($6 = 'active'))
-     ORDER BY sort_name, id
+     ORDER BY untitled_sort_name, id
      LIMIT $7`,
     [institutionId, afterName, afterId, query || null, role, status, limit + 1],
   );
@@ -69,30 +72,90 @@ export function lockMemberByIdentifiers(
   );
 }
 
-export function insertMember(
-  { database, institutionId, now }: InstitutionContext,
-  { memberNumber, fullName, email, role, unit, active = true, canOrganize = false }: MemberInput,
-): Promise<MemberRow> {
-  return database.queryOneRow(
-    `INSERT INTO members
-       (institution_id, member_number, full_name, email, role, unit, active, can_organize, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-     RETURNING ${MEMBER_COLUMNS}`,
-    [institutionId, memberNumber, fullName, email, role, unit, active, canOrganize, now],
+/** Serializes the transactions that change the role or status of this institution's members. */
+export async function lockMemberChanges({
+  database,
+  institutionId,
+}: InstitutionContext): Promise<void> {
+  await database.execute(`SELECT pg_advisory_xact_lock(hashtext('members'), hashtext($1))`, [
+    institutionId,
+  ]);
+}
+
+export function lockMember(
+  { database, institutionId }: InstitutionContext,
+  memberId: string,
+): Promise<MemberRow | undefined> {
+  return database.queryFirstRow(
+    `SELECT ${MEMBER_COLUMNS} FROM members WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE`,
+    [institutionId, memberId],
   );
 }
 
-export function updateMember(
+export async function selectActiveAdminIds({
+  database,
+  institutionId,
+}: InstitutionContext): Promise<string[]> {
+  const rows = await database.queryRows<{ id: string }>(
+    `SELECT id FROM members WHERE institution_id = $1 AND role = 'admin' AND active`,
+    [institutionId],
+  );
+  return rows.map(row => row.id);
+}
+
+/** Returns those of `memberIds` that teach, or are enrolled in, a section that is not archived. */
+export async function selectMemberIdsWithSections(
   { database, institutionId }: InstitutionContext,
-  { id, memberNumber, fullName, email, role, unit, active, canOrganize }: MemberRow,
-): Promise<MemberRow> {
-  return database.queryOneRow(
-    `UPDATE members
-     SET member_number = $3, full_name = $4, email = $5, role = $6, unit = $7, active = $8,
-       can_organize = $9
-     WHERE institution_id = $1 AND id = $2
+  memberIds: string[],
+  today: string,
+): Promise<string[]> {
+  const rows = await database.queryRows<{ id: string }>(
+    `WITH current_sections AS NOT MATERIALIZED (
+       SELECT section.id, section.lecturer_id
+       FROM sections section
+       JOIN terms term ON term.institution_id = $1 AND term.id = section.term_id
+       WHERE section.institution_id = $1 AND (term.is_active OR term.end_date >= $3)
+     )
+     SELECT member.id FROM unnest($2::uuid[]) AS member (id)
+     WHERE EXISTS (SELECT FROM current_sections WHERE lecturer_id = member.id)
+       OR EXISTS (
+         SELECT FROM enrollments JOIN current_sections ON current_sections.id = section_id
+         WHERE institution_id = $1 AND student_id = member.id AND status = 'active'
+       )`,
+    [institutionId, memberIds, today],
+  );
+  return rows.map(row => row.id);
+}
+
+export function insertMembers(
+  { database, institutionId, now }: InstitutionContext,
+  inputs: MemberInput[],
+): Promise<MemberRow[]> {
+  return database.queryRows(
+    `INSERT INTO members
+       (institution_id, created_at, member_number, full_name, email, role, unit, active, can_organize)
+     SELECT $1, $2, "memberNumber", "fullName", email, role, unit,
+       coalesce(active, true), coalesce("canOrganize", false)
+     FROM json_to_recordset($3) AS input (${INPUT_COLUMN_TYPES})
      RETURNING ${MEMBER_COLUMNS}`,
-    [institutionId, id, memberNumber, fullName, email, role, unit, active, canOrganize],
+    [institutionId, now, JSON.stringify(inputs)],
+  );
+}
+
+/** Writes the fields that admins manage. A false `hasSsoSubject` clears the subject. */
+export async function updateMembers(
+  { database, institutionId }: InstitutionContext,
+  members: MemberRow[],
+): Promise<void> {
+  await database.execute(
+    `UPDATE members
+     SET member_number = input."memberNumber", full_name = input."fullName", email = input.email,
+       role = input.role, unit = input.unit, active = input.active,
+       can_organize = input."canOrganize",
+       sso_subject = CASE WHEN input."hasSsoSubject" THEN sso_subject END
+     FROM json_to_recordset($2) AS input (id uuid, "hasSsoSubject" boolean, ${INPUT_COLUMN_TYPES})
+     WHERE members.institution_id = $1 AND members.id = input.id`,
+    [institutionId, JSON.stringify(members)],
   );
 }
 

@@ -1,8 +1,22 @@
-import type { Member, MemberListQuery, Page, VisibleMember } from '@sivitas/contract';
-import type { MemberContext } from '../../context';
-import { requireFound } from '../../errors';
+import type {
+  Member,
+  MemberInput,
+  MemberListQuery,
+  MemberUpdate,
+  Page,
+  VisibleMember,
+} from '@sivitas/contract';
+import { assertIsAdmin, runInTransaction, type MemberContext } from '../../context';
+import { AppError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
-import { findMember, selectMembers, type MemberRow } from './repository';
+import { applyMemberChanges, createMembers, listRefusedChanges } from './changes';
+import {
+  findMember,
+  lockMember,
+  lockMemberChanges,
+  selectMembers,
+  type MemberRow,
+} from './repository';
 import { attachPhotoUrl } from './summary';
 
 function toVisibleMember(context: MemberContext, row: MemberRow): VisibleMember {
@@ -29,4 +43,43 @@ export async function listMembers(
   const status = context.actor.role === 'admin' ? query.status : 'active';
   const page = await selectMembers(context, { ...query, status });
   return mapPage(page, member => toVisibleMember(context, member));
+}
+
+export function createMember(context: MemberContext, input: MemberInput): Promise<Member> {
+  assertIsAdmin(context);
+  return runInTransaction(context, async transaction => {
+    const [member] = await createMembers(transaction, [input]);
+    return attachPhotoUrl(context, requireFound(member, `member ${input.memberNumber}`));
+  });
+}
+
+function changeMember(
+  context: MemberContext,
+  memberId: string,
+  { update, resetsSignIn }: { update?: MemberUpdate; resetsSignIn?: boolean },
+): Promise<Member> {
+  assertIsAdmin(context);
+  return runInTransaction(context, async transaction => {
+    await lockMemberChanges(transaction);
+    const before = requireFound(await lockMember(transaction, memberId), `member ${memberId}`);
+    const changes = [{ before, after: { ...before, ...update }, resetsSignIn }];
+
+    const [refusal] = await listRefusedChanges(transaction, changes);
+    if (refusal) throw new AppError(refusal.code, refusal.message);
+
+    const [member] = await applyMemberChanges(transaction, changes);
+    return attachPhotoUrl(context, requireFound(member, `member ${memberId}`));
+  });
+}
+
+export function editMember(
+  context: MemberContext,
+  memberId: string,
+  update: MemberUpdate,
+): Promise<Member> {
+  return changeMember(context, memberId, { update });
+}
+
+export function resetSignIn(context: MemberContext, memberId: string): Promise<Member> {
+  return changeMember(context, memberId, { resetsSignIn: true });
 }

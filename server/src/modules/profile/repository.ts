@@ -14,3 +14,13 @@ export async function updateProfile(
     [institutionId, actor.id, phone !== undefined, phone, bio, language],
   );
 }
+
+export async function updatePhotoFileId(
+  { database, institutionId, actor }: MemberContext,
+  photoFileId: string | null,
+): Promise<void> {
+  await database.execute(
+    'UPDATE members SET photo_file_id = $3 WHERE institution_id = $1 AND id = $2',
+    [institutionId, actor.id, photoFileId],
+  );
+}
