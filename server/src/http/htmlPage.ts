@@ -1,5 +1,6 @@
-import type { Language } from '@sivitas/contract';
+import { languageSchema, type Language } from '@sivitas/contract';
 import type { Context } from 'hono';
+import { accepts } from 'hono/accepts';
 import { html, raw } from 'hono/html';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 
@@ -38,6 +39,13 @@ const LOGO = `
     <ellipse cy="-31" rx="15" ry="28" transform="rotate(225)"/>
     <ellipse cy="-31" rx="15" ry="28" transform="rotate(315)"/>
   </svg>`;
+
+/** The browser's preferred language, for a page that has no session. */
+export function getPageLanguage(c: Context): Language {
+  return languageSchema.parse(
+    accepts(c, { header: 'Accept-Language', supports: languageSchema.options, default: 'id' }),
+  );
+}
 
 export async function respondWithPage(
   c: Context,
