@@ -1,4 +1,4 @@
-import type { MemberContext } from '../../context';
+import type { Actor, MemberContext } from '../../context';
 import { AppError, requireFound } from '../../errors';
 import { findSectionRelation, type SectionRelation } from './accessRepository';
 
@@ -7,14 +7,18 @@ export interface SectionAccess extends SectionRelation {
   canManage: boolean;
 }
 
+export function canManageSection(actor: Actor, lecturerId: string): boolean {
+  const isLecturer = actor.id === lecturerId && actor.role !== 'student';
+  return actor.role === 'admin' || isLecturer;
+}
+
 /** Admits the section's actively enrolled students, its lecturer and admins. */
 export function requireSectionAccess(
   { actor }: MemberContext,
   sectionId: string,
   relation: SectionRelation,
 ): SectionAccess {
-  const isLecturer = actor.id === relation.lecturerId && actor.role !== 'student';
-  const canManage = actor.role === 'admin' || isLecturer;
+  const canManage = canManageSection(actor, relation.lecturerId);
   if (!canManage && !relation.isEnrolled) {
     throw new AppError('forbidden', `member ${actor.id} is not in section ${sectionId}`);
   }
