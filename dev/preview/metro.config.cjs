@@ -11,6 +11,8 @@ const rendererModules = {
 
 // The phone app is the project root, so that its Babel config applies.
 module.exports = mergeConfig(getDefaultConfig(path.join(repositoryRoot, 'mobile')), {
+  // Babel compiles path aliases to absolute paths, so two checkouts cannot share cached modules.
+  cacheVersion: repositoryRoot,
   watchFolders: ['contract', 'dev/preview', 'node_modules'].map(name =>
     path.join(repositoryRoot, name),
   ),
