@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { DateFormatter } from './dateFormatter';
 import { idSchema, timestampSchema } from './primitives';
 
 const activityReferenceSchema = z.object({ activityId: idSchema, activityTitle: z.string() });
@@ -39,3 +40,39 @@ export const notificationSchema = z
   .object({ id: idSchema, createdAt: timestampSchema, readAt: timestampSchema.nullable() })
   .and(notificationContentSchema);
 export type Notification = z.infer<typeof notificationSchema>;
+
+export interface NotificationDetail {
+  field: 'time' | 'place';
+  value: string;
+  /** Set when the notification reports a change of this field. */
+  previousValue?: string;
+}
+
+function formatTimeAndPlace(
+  { startAt, endAt, place }: z.infer<typeof timeAndPlaceSchema>,
+  { formatDate, formatDateTime, formatTime, timezoneLabel }: DateFormatter,
+): Record<NotificationDetail['field'], string> {
+  const isSingleDay = formatDate(startAt, 'medium') === formatDate(endAt, 'medium');
+  const end = isSingleDay ? formatTime(endAt) : formatDateTime(endAt, 'weekdayShort');
+  return { time: `${formatDateTime(startAt, 'weekdayShort')} – ${end} ${timezoneLabel}`, place };
+}
+
+/** The time and place that a notification states, in the inbox and in its email alike. */
+export function listNotificationDetails(
+  content: NotificationContent,
+  formatter: DateFormatter,
+): NotificationDetail[] {
+  const fields = ['time', 'place'] as const;
+  if (content.type === 'activity_reminder') {
+    const values = formatTimeAndPlace(content, formatter);
+    return fields.map(field => ({ field, value: values[field] }));
+  }
+  if (content.type !== 'activity_changed') return [];
+  const before = formatTimeAndPlace(content.before, formatter);
+  const after = formatTimeAndPlace(content.after, formatter);
+  return fields.map(field => ({
+    field,
+    value: after[field],
+    previousValue: before[field] === after[field] ? undefined : before[field],
+  }));
+}

@@ -11,6 +11,7 @@ import { certificateRouter } from './certificates/routes';
 import { checkInRouter } from './checkIns/routes';
 import { courseRouter } from './courses/routes';
 import { discussionRouter } from './discussions/routes';
+import { emailLinkRouter } from './email/publicRoutes';
 import { enrollmentRouter } from './enrollments/routes';
 import { imageRouter } from './files/routes';
 import { gradeRouter } from './grades/routes';
@@ -28,6 +29,7 @@ import { termRouter } from './terms/routes';
 export const publicRouters = [
   activityPageRouter,
   certificatePageRouter,
+  emailLinkRouter,
   healthRouter,
   imageRouter,
   signInRouter,

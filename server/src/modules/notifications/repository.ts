@@ -47,3 +47,29 @@ export async function selectNotifications(
   const notifications = rows.map(({ content, ...row }) => ({ ...row, ...content }));
   return createPage(notifications, limit, ({ createdAt, id }) => [createdAt, id]);
 }
+
+/** Keeps the first read time. Returns undefined unless the notification is the actor's. */
+export function updateReadTime(
+  { database, institutionId, actor, now }: MemberContext,
+  notificationId: string,
+): Promise<{ id: string } | undefined> {
+  return database.queryFirstRow(
+    `UPDATE notifications SET read_at = coalesce(read_at, $4)
+     WHERE institution_id = $1 AND member_id = $2 AND id = $3
+     RETURNING id`,
+    [institutionId, actor.id, notificationId, now],
+  );
+}
+
+export async function updateAllReadTimes({
+  database,
+  institutionId,
+  actor,
+  now,
+}: MemberContext): Promise<void> {
+  await database.execute(
+    `UPDATE notifications SET read_at = $3
+     WHERE institution_id = $1 AND member_id = $2 AND read_at IS NULL`,
+    [institutionId, actor.id, now],
+  );
+}

@@ -1,0 +1,67 @@
+import type { EmailDelivery } from '@sivitas/contract';
+import { enqueueJob, runInTransaction, type InstitutionContext } from '../../context';
+import { requireFound } from '../../errors';
+import { emailDeliveryJob } from './jobs';
+import {
+  findMailing,
+  insertMailing,
+  resetRefusedMessages,
+  type Mailing,
+} from './mailingRepository';
+import { insertNoticeMessages, type EmailedNotice } from './outboxRepository';
+import { skipOutagePause } from './throttleRepository';
+
+export async function enqueueNoticeEmail(
+  transaction: InstitutionContext,
+  memberIds: string[],
+  notice: EmailedNotice,
+): Promise<void> {
+  await insertNoticeMessages(transaction, memberIds, notice);
+  await enqueueJob(transaction, emailDeliveryJob, {});
+}
+
+/** Writes one row. The delivery job adds the recipients, so that posting does not wait for them. */
+export async function enqueueMailing(
+  transaction: InstitutionContext,
+  announcementId: string,
+): Promise<void> {
+  await insertMailing(transaction, announcementId);
+  await enqueueJob(transaction, emailDeliveryJob, {});
+}
+
+function getDeliveryStatus(mailing: Mailing): EmailDelivery['status'] {
+  if (!mailing.isExpanded) return 'queued';
+  if (mailing.pendingCount > 0) return mailing.hasOutage ? 'paused' : 'sending';
+  return mailing.sentCount > 0 && mailing.failedCount === 0 ? 'sent' : 'failed';
+}
+
+export async function getMailingDelivery(
+  context: InstitutionContext,
+  announcementId: string,
+): Promise<EmailDelivery> {
+  const mailing = requireFound(
+    await findMailing(context, announcementId),
+    `the mailing of announcement ${announcementId}`,
+  );
+  const { sentCount, pendingCount, rejectedCount, failedCount } = mailing;
+  return {
+    status: getDeliveryStatus(mailing),
+    sentCount,
+    pendingCount,
+    rejectedCount,
+    failedCount,
+  };
+}
+
+/** Tries every unsent message again, at its member's current address. */
+export function retryMailing(
+  context: InstitutionContext,
+  announcementId: string,
+): Promise<EmailDelivery> {
+  return runInTransaction(context, async transaction => {
+    await resetRefusedMessages(transaction, announcementId);
+    await skipOutagePause(transaction.database, transaction.now);
+    await enqueueJob(transaction, emailDeliveryJob, {});
+    return getMailingDelivery(transaction, announcementId);
+  });
+}
