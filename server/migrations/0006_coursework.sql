@@ -34,6 +34,8 @@ CREATE TABLE submissions (
   file_id uuid NOT NULL UNIQUE,
   submitted_at timestamptz(3) NOT NULL,
   score numeric(5, 2) CHECK (score BETWEEN 0 AND 100),
+  -- The ids of this student's earlier uploads, so that replaying one cannot replace a newer file.
+  replaced_ids uuid[] NOT NULL DEFAULT '{}',
   PRIMARY KEY (institution_id, id),
   UNIQUE (institution_id, assignment_id, student_id),
   FOREIGN KEY (institution_id, assignment_id) REFERENCES assignments ON DELETE CASCADE,

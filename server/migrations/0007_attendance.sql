@@ -22,3 +22,13 @@ CREATE TABLE attendance_marks (
   FOREIGN KEY (institution_id, session_id) REFERENCES attendance_sessions ON DELETE CASCADE,
   FOREIGN KEY (institution_id, student_id) REFERENCES members
 );
+
+-- Every key that was received, including those of overwritten marks. marked_at alone cannot detect
+-- a replay, because a time in the future is capped to a later value on each arrival.
+CREATE TABLE attendance_mark_keys (
+  institution_id uuid NOT NULL,
+  session_id uuid NOT NULL,
+  idempotency_key uuid NOT NULL,
+  PRIMARY KEY (institution_id, session_id, idempotency_key),
+  FOREIGN KEY (institution_id, session_id) REFERENCES attendance_sessions ON DELETE CASCADE
+);

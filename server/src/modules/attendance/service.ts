@@ -1,0 +1,150 @@
+import {
+  calculateAttendanceRatePct,
+  canEditAttendance,
+  toCampusTime,
+  type AttendanceMark,
+  type AttendanceMarkInput,
+  type AttendanceSession,
+  type AttendanceSessionInput,
+  type AttendanceTotal,
+  type Page,
+  type PageQuery,
+} from '@sivitas/contract';
+import { runInTransaction, type MemberContext } from '../../context';
+import { AppError, createFieldError, requireFound } from '../../errors';
+import { mapPage } from '../../http/pagination';
+import { assertCanManageSection, assertCanReadSection } from '../sections/access';
+import {
+  insertMarkKeys,
+  selectEverEnrolledIds,
+  selectMarks,
+  selectMarksOfStudents,
+  selectStudentCounts,
+  upsertMarks,
+  type StudentFilter,
+} from './markRepository';
+import {
+  deleteSession,
+  findSession,
+  findSessionWithCounts,
+  insertSession,
+  selectSessions,
+} from './sessionRepository';
+
+/** Authorizes a read. A student sees only that student's own marks. */
+async function getVisibleStudents(
+  context: MemberContext,
+  sectionId: string,
+): Promise<StudentFilter> {
+  const { canManage } = await assertCanReadSection(context, sectionId);
+  return { sectionId, studentId: canManage ? null : context.actor.id };
+}
+
+function assertIsEditable({ actor, now, timezone }: MemberContext, date: string): void {
+  if (!canEditAttendance(actor.role, date, toCampusTime(now, timezone).date)) {
+    throw new AppError('attendance_locked', `the edit window of date (${date}) has ended`);
+  }
+}
+
+/** Authorizes a write, and serializes it with the session's other writes. */
+async function lockManagedSession(
+  transaction: MemberContext,
+  sessionId: string,
+): Promise<AttendanceSessionInput> {
+  const session = requireFound(
+    await findSession(transaction, sessionId, 'FOR UPDATE'),
+    `attendance session ${sessionId}`,
+  );
+  await assertCanManageSection(transaction, session.sectionId);
+  return session;
+}
+
+/** A dropped enrollment passes, so that one student's removal cannot refuse a queued class list. */
+async function assertWereEnrolled(
+  context: MemberContext,
+  sectionId: string,
+  studentIds: string[],
+): Promise<void> {
+  const enrolledIds = await selectEverEnrolledIds(context, sectionId, studentIds);
+  const index = studentIds.findIndex(studentId => !enrolledIds.has(studentId));
+  if (index === -1) return;
+  const message = `studentId (${studentIds[index]}) is not enrolled in section ${sectionId}`;
+  throw createFieldError(`marks.${index}.studentId`, 'not_enrolled', message);
+}
+
+export async function listSessions(
+  context: MemberContext,
+  sectionId: string,
+  query: PageQuery,
+): Promise<Page<AttendanceSession>> {
+  return selectSessions(context, await getVisibleStudents(context, sectionId), query);
+}
+
+export async function createSession(
+  context: MemberContext,
+  input: AttendanceSessionInput,
+): Promise<AttendanceSession> {
+  await assertCanManageSection(context, input.sectionId);
+  return runInTransaction(context, async transaction => {
+    const isNew = await insertSession(transaction, input);
+    if (isNew) assertIsEditable(transaction, input.date);
+    const session = await findSessionWithCounts(transaction, input);
+    if (session?.openedBy !== context.actor.id) {
+      throw createFieldError('id', 'duplicate', `id (${input.id}) belongs to another session`);
+    }
+    return session;
+  });
+}
+
+export function removeSession(context: MemberContext, sessionId: string): Promise<void> {
+  return runInTransaction(context, async transaction => {
+    const { date } = await lockManagedSession(transaction, sessionId);
+    assertIsEditable(transaction, date);
+    await deleteSession(transaction, sessionId);
+  });
+}
+
+export async function listMarks(
+  context: MemberContext,
+  sessionId: string,
+  query: PageQuery,
+): Promise<Page<AttendanceMark>> {
+  const { sectionId } = requireFound(
+    await findSession(context, sessionId),
+    `attendance session ${sessionId}`,
+  );
+  const students = await getVisibleStudents(context, sectionId);
+  return selectMarks(context, { ...students, sessionId }, query);
+}
+
+/** Returns the current mark of each student in `marks`, which can be a later one than was sent. */
+export function saveMarks(
+  context: MemberContext,
+  sessionId: string,
+  marks: AttendanceMarkInput[],
+): Promise<Page<AttendanceMark>> {
+  const studentIds = marks.map(mark => mark.studentId);
+  const idempotencyKeys = marks.map(mark => mark.idempotencyKey);
+  return runInTransaction(context, async transaction => {
+    const { sectionId, date } = await lockManagedSession(transaction, sessionId);
+    const newKeys = await insertMarkKeys(transaction, sessionId, idempotencyKeys);
+    const newMarks = marks.filter(mark => newKeys.has(mark.idempotencyKey));
+    if (newMarks.length > 0) {
+      assertIsEditable(transaction, date);
+      await assertWereEnrolled(transaction, sectionId, studentIds);
+      await upsertMarks(transaction, sessionId, newMarks);
+    }
+    const items = await selectMarksOfStudents(transaction, sessionId, studentIds);
+    return { items, nextCursor: null };
+  });
+}
+
+export async function listTotals(
+  context: MemberContext,
+  sectionId: string,
+  query: PageQuery,
+): Promise<Page<AttendanceTotal>> {
+  const students = await getVisibleStudents(context, sectionId);
+  const page = await selectStudentCounts(context, students, query);
+  return mapPage(page, row => ({ ...row, ratePct: calculateAttendanceRatePct(row.counts) }));
+}
