@@ -4,9 +4,11 @@ CREATE TABLE groups (
   name text NOT NULL,
   owner_id uuid NOT NULL,
   created_at timestamptz(3) NOT NULL,
+  sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   PRIMARY KEY (institution_id, id),
   FOREIGN KEY (institution_id, owner_id) REFERENCES members
 );
+CREATE INDEX groups_by_name ON groups (institution_id, sort_name, id);
 
 -- The owner has a row too.
 CREATE TABLE group_members (
@@ -31,3 +33,17 @@ CREATE TABLE group_invitations (
   FOREIGN KEY (institution_id, invited_by) REFERENCES members
 );
 CREATE INDEX group_invitations_by_member ON group_invitations (institution_id, member_id);
+
+CREATE TABLE group_files (
+  institution_id uuid NOT NULL,
+  id uuid NOT NULL,
+  group_id uuid NOT NULL,
+  file_id uuid NOT NULL UNIQUE,
+  uploaded_by uuid NOT NULL,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (institution_id, id),
+  FOREIGN KEY (institution_id, group_id) REFERENCES groups,
+  FOREIGN KEY (institution_id, file_id) REFERENCES files ON DELETE CASCADE,
+  FOREIGN KEY (institution_id, uploaded_by) REFERENCES members
+);
+CREATE INDEX group_files_by_group ON group_files (institution_id, group_id, created_at, id);

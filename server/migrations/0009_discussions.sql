@@ -10,17 +10,26 @@ CREATE TABLE threads (
   title text NOT NULL,
   locked boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
+  -- These two are updated by the statement that inserts a post.
+  post_count integer NOT NULL DEFAULT 0,
+  last_post_at timestamptz(3),
+  last_activity_at timestamptz(3) GENERATED ALWAYS AS (COALESCE(last_post_at, created_at)) STORED,
   PRIMARY KEY (institution_id, id),
   FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE,
   FOREIGN KEY (institution_id, group_id) REFERENCES groups ON DELETE CASCADE,
   FOREIGN KEY (institution_id, author_id) REFERENCES members
 );
+CREATE INDEX threads_by_section ON threads (institution_id, section_id, last_activity_at, id)
+  WHERE section_id IS NOT NULL;
+CREATE INDEX threads_by_group ON threads (institution_id, group_id, last_activity_at, id)
+  WHERE group_id IS NOT NULL;
 
 CREATE TABLE posts (
   institution_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   thread_id uuid NOT NULL,
   author_id uuid NOT NULL,
+  -- Removing a post erases its body.
   body text NOT NULL,
   deleted boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,

@@ -15,6 +15,8 @@ import { emailLinkRouter } from './email/publicRoutes';
 import { enrollmentRouter } from './enrollments/routes';
 import { imageRouter } from './files/routes';
 import { gradeRouter } from './grades/routes';
+import { groupFileRouter } from './groupFiles/routes';
+import { groupMemberRouter } from './groupMembers/routes';
 import { groupRouter } from './groups/routes';
 import { healthRouter } from './health/routes';
 import { homeRouter } from './home/routes';
@@ -48,6 +50,8 @@ export const memberRouters = [
   discussionRouter,
   enrollmentRouter,
   gradeRouter,
+  groupFileRouter,
+  groupMemberRouter,
   groupRouter,
   homeRouter,
   importRouter,

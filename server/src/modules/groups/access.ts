@@ -15,3 +15,11 @@ export async function assertCanReadGroup(
   }
   return { canManage };
 }
+
+/** Admits the group's owner and admins. */
+export async function assertCanManageGroup(context: MemberContext, groupId: string): Promise<void> {
+  const { canManage } = await assertCanReadGroup(context, groupId);
+  if (!canManage) {
+    throw new AppError('forbidden', `member ${context.actor.id} does not own group ${groupId}`);
+  }
+}
