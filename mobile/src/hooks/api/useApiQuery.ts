@@ -59,16 +59,19 @@ function listPageItems<Item>(data: InfiniteData<Page<Item>>): Item[] {
   return data.pages.flatMap(page => page.items);
 }
 
+/** Without `fetchPage`, the query is disabled. */
 export function usePagedQuery<Item>({
   fetchPage,
   ...options
 }: CacheOptions & {
-  fetchPage(http: HttpClient, pageRequest: PageRequest): Promise<Page<Item>>;
+  fetchPage: ((http: HttpClient, pageRequest: PageRequest) => Promise<Page<Item>>) | undefined;
 }): PagedQuery<Item> {
   const { http } = useServices();
   return useInfiniteQuery({
     ...useCommonOptions(options),
-    queryFn: ({ pageParam }) => fetchPage(http, { cursor: pageParam || undefined }),
+    queryFn: fetchPage
+      ? ({ pageParam }) => fetchPage(http, { cursor: pageParam || undefined })
+      : skipToken,
     initialPageParam: '',
     getNextPageParam: page => page.nextCursor,
     select: listPageItems<Item>,

@@ -32,6 +32,8 @@ interface QueryListProps<Item> {
   /** These scroll with the items. */
   header?: ReactNode;
   footer?: ReactNode;
+  /** Keeps the visible items still when items above them are added or removed. */
+  keepsScrollPosition?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -63,6 +65,7 @@ export function QueryList<Item>({
   searchText,
   header,
   footer,
+  keepsScrollPosition,
   ref,
 }: QueryListProps<Item>): ReactNode {
   const { t } = useTranslation();
@@ -102,7 +105,7 @@ export function QueryList<Item>({
       keyExtractor={getKey}
       renderItem={renderCell}
       // The default anchors the first visible item, which hides items that are added above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={{ disabled: !keepsScrollPosition }}
       onEndReached={() => canLoadNextPage && query.fetchNextPage?.()}
       onEndReachedThreshold={1}
       ListHeaderComponent={
