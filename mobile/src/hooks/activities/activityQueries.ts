@@ -1,10 +1,12 @@
-import type {
-  Activity,
-  ActivityDetail,
-  ActivityInput,
-  ActivityRegistration,
-  ActivityStatus,
-  ActivityUpdate,
+import {
+  canCreateActivities,
+  type Activity,
+  type ActivityDetail,
+  type ActivityInput,
+  type ActivityRegistration,
+  type ActivityStatus,
+  type ActivityUpdate,
+  type Page,
 } from '@sivitas/contract';
 import type { QueryClient } from '@tanstack/react-query';
 import {
@@ -26,6 +28,7 @@ import {
 } from '@data/api/activities';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../api/useApiQuery';
+import { useSession } from '../auth/useSession';
 
 const NOT_REGISTERED = { registrationStatus: 'none', waitlistPosition: null } as const;
 
@@ -59,6 +62,18 @@ export function useActivitiesQuery(filter: ActivityFilter): PagedQuery<Activity>
     retention: filter.query ? 'transient' : undefined,
     fetchPage: (http, pageRequest) => listActivities(http, { ...filter, ...pageRequest }),
   });
+}
+
+/** Any member can be made a co-organizer, so the member's record alone does not answer this. */
+export function useIsOrganizer(): boolean {
+  const canCreate = canCreateActivities(useSession().member);
+  const { data: page } = useApiQuery<Page<Activity>>({
+    queryKey: ['activities', 'firstOrganized'],
+    fetchData: canCreate
+      ? undefined
+      : (http): Promise<Page<Activity>> => listActivities(http, { view: 'organizing', limit: 1 }),
+  });
+  return canCreate || Boolean(page?.items.length);
 }
 
 export function useActivityQuery(activityId: string): ApiQuery<ActivityDetail> {

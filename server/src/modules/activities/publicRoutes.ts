@@ -1,8 +1,7 @@
 import { createRoute } from '@hono/zod-openapi';
-import { APP_LINK_PREFIX, idParamsSchema, languageSchema } from '@sivitas/contract';
-import { accepts } from 'hono/accepts';
+import { APP_LINK_PREFIX, idParamsSchema } from '@sivitas/contract';
 import { html } from 'hono/html';
-import { respondWithPage } from '../../http/htmlPage';
+import { getPageLanguage, respondWithPage } from '../../http/htmlPage';
 import { describeFileResponse } from '../../http/openapi';
 import { createPublicRouter } from '../../http/router';
 
@@ -32,9 +31,7 @@ activityPageRouter.openapi(
   }),
   // The page reads no record, so it does not even reveal whether the activity exists.
   c => {
-    const language = languageSchema.parse(
-      accepts(c, { header: 'Accept-Language', supports: languageSchema.options, default: 'id' }),
-    );
+    const language = getPageLanguage(c);
     const { title, body, openApp } = textByLanguage[language];
     const appUrl = `${APP_LINK_PREFIX}activities/${c.req.valid('param').id}`;
     const content = html`<p>${body}</p>

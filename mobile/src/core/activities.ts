@@ -1,0 +1,59 @@
+import {
+  activityUpdateSchema,
+  countDaysBetween,
+  getWeekStart,
+  hasActivityEnded,
+  hasActivityStarted,
+  HOUR_MS,
+  toCampusTime,
+  type Activity,
+  type ActivityFields,
+  type ActivityUpdate,
+} from '@sivitas/contract';
+
+const NEARLY_FULL_FRACTION = 0.8;
+const DEFAULT_DURATION_MS = 2 * HOUR_MS;
+
+export type SeatAvailability = 'available' | 'nearlyFull' | 'full';
+
+export function getSeatAvailability(
+  registrationCount: number,
+  capacity: number | null,
+): SeatAvailability {
+  if (capacity === null || registrationCount < capacity * NEARLY_FULL_FRACTION) return 'available';
+  return registrationCount < capacity ? 'nearlyFull' : 'full';
+}
+
+type ActivityPeriod = 'inProgress' | 'thisWeek' | 'nextWeek' | 'later' | 'past';
+
+/** Weeks run from Monday to Sunday in campus time. */
+export function getActivityPeriod(
+  activity: Pick<Activity, 'startAt' | 'endAt'>,
+  now: Date,
+  timezone: string,
+): ActivityPeriod {
+  if (hasActivityEnded(activity, now)) return 'past';
+  if (hasActivityStarted(activity, now)) return 'inProgress';
+  const weekStart = getWeekStart(toCampusTime(now, timezone).date);
+  const dayCount = countDaysBetween(weekStart, toCampusTime(activity.startAt, timezone).date);
+  if (dayCount < 7) return 'thisWeek';
+  return dayCount < 14 ? 'nextWeek' : 'later';
+}
+
+/** Keeps the previous duration, or uses the default one while the previous times are incomplete. */
+export function calculateEndAt(
+  startAt: string,
+  previous: Pick<Activity, 'startAt' | 'endAt'>,
+): string {
+  const previousDurationMs = Date.parse(previous.endAt) - Date.parse(previous.startAt);
+  const durationMs = previousDurationMs > 0 ? previousDurationMs : DEFAULT_DURATION_MS;
+  return new Date(Date.parse(startAt) + durationMs).toISOString();
+}
+
+/** Sending only these keeps the changes that another organizer saved while the form was open. */
+export function pickChangedFields(initial: ActivityFields, edited: ActivityFields): ActivityUpdate {
+  const changes = Object.entries(edited).filter(
+    ([name, value]) => value !== Reflect.get(initial, name),
+  );
+  return activityUpdateSchema.parse(Object.fromEntries(changes));
+}

@@ -1,0 +1,56 @@
+import type { Activity } from '@sivitas/contract';
+import type { TFunction } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useFormatter } from '@hooks/useFormatter';
+import { DateTile, ListRow } from '@presentation/components';
+import { joinDetails } from '@shared/formatter';
+import { appearanceByCategory } from './appearance';
+import { describeRegistrationCount } from './descriptions';
+import { RegistrationBadge, StatusBadge } from './indicators';
+
+interface ActivityRowProps {
+  activity: Pick<
+    Activity,
+    'id' | 'title' | 'category' | 'place' | 'startAt' | 'registrationStatus'
+  >;
+}
+
+export function ActivityRow({ activity }: ActivityRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { formatTime } = useFormatter();
+  return (
+    <ListRow
+      leading={
+        <DateTile date={activity.startAt} hue={appearanceByCategory[activity.category].hue} />
+      }
+      title={activity.title}
+      subtitle={joinDetails(formatTime(activity.startAt), activity.place)}
+      trailing={<RegistrationBadge registrationStatus={activity.registrationStatus} />}
+      onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
+    />
+  );
+}
+
+function describeTurnout(t: TFunction, activity: Activity): string {
+  const { status, checkInCount, registrationCount } = activity;
+  if (status === 'draft') return t('activities.detail.draftNotice');
+  if (checkInCount) return t('activities.seats.attended', { checkInCount, registrationCount });
+  return describeRegistrationCount(t, activity);
+}
+
+export function OrganizedActivityRow({ activity }: { activity: Activity }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const hue = activity.status === 'open' ? appearanceByCategory[activity.category].hue : 'gray';
+  return (
+    <ListRow
+      leading={<DateTile date={activity.startAt} hue={hue} />}
+      title={activity.title}
+      subtitle={describeTurnout(t, activity)}
+      trailing={<StatusBadge status={activity.status} />}
+      onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
+    />
+  );
+}

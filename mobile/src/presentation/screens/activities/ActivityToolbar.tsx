@@ -1,0 +1,95 @@
+import type { ActivityDetail } from '@sivitas/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getCalendarFile } from '@data/api/activities';
+import { useFormatter } from '@hooks/useFormatter';
+import { useServices } from '@hooks/useServices';
+import {
+  BackButton,
+  Column,
+  IconButton,
+  Row,
+  Text,
+  useFileDownload,
+  useToast,
+  useTopInset,
+} from '@presentation/components';
+import { brandColors, spacing } from '@presentation/theme';
+import { joinDetails } from '@shared/formatter';
+import { appearanceByCategory } from './appearance';
+import { describeDates, describeTimes } from './descriptions';
+import { useManagementMenu } from './management';
+
+interface ActivityToolbarProps {
+  activity: ActivityDetail;
+  /** Once the hero has scrolled away, the toolbar keeps the light status bar readable. */
+  isOpaque: boolean;
+}
+
+export function ActivityToolbar({ activity, isOpaque }: ActivityToolbarProps): ReactNode {
+  const { t } = useTranslation();
+  const { links } = useServices().device;
+  const formatter = useFormatter();
+  const { openFile } = useFileDownload();
+  const { showFailure } = useToast();
+  const showManagementMenu = useManagementMenu(activity);
+  const paddingTop = useTopInset() + spacing.sm;
+  const backgroundColor = brandColors.gradients[appearanceByCategory[activity.category].motif].from;
+  const isTakingPlace = activity.status === 'open' || activity.status === 'closed';
+
+  function shareActivity(): void {
+    const schedule = joinDetails(
+      describeDates(formatter, activity),
+      describeTimes(formatter, activity),
+    );
+    const lines = [activity.title, schedule, activity.place, activity.shareUrl];
+    links.shareText(lines.join('\n')).catch(showFailure);
+  }
+
+  return (
+    <Row
+      gap="sm"
+      paddingX="lg"
+      paddingY="sm"
+      style={[styles.toolbar, { paddingTop }, isOpaque && { backgroundColor }]}
+    >
+      <BackButton variant="overlay" />
+      <Column fill>
+        {isOpaque && (
+          <Text variant="bodyStrong" color={brandColors.onHero} numberOfLines={1}>
+            {activity.title}
+          </Text>
+        )}
+      </Column>
+      {isTakingPlace && (
+        <>
+          <IconButton
+            variant="overlay"
+            icon="calendar-plus"
+            label={t('activities.detail.addToCalendar')}
+            onPress={() => openFile(getCalendarFile(activity))}
+          />
+          <IconButton
+            variant="overlay"
+            icon="share-variant-outline"
+            label={t('activities.detail.share')}
+            onPress={shareActivity}
+          />
+        </>
+      )}
+      {activity.canManage && (
+        <IconButton
+          variant="overlay"
+          icon="dots-horizontal"
+          label={t('activities.manage.title')}
+          onPress={showManagementMenu}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { position: 'absolute', top: 0, right: 0, left: 0, zIndex: 1 },
+});
