@@ -24,8 +24,11 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   successMessage?: string | null;
   worksOffline?: boolean;
   onSubmit(values: Output): Promise<Result>;
-  /** Returns true if it has shown the failure itself, for example with `form.setError`. */
-  onFailure?(error: unknown): boolean;
+  /**
+   * Returns true if it has shown the failure itself, for example with `form.setError`. If it offers
+   * to save anyway, it passes that request's result to `markSaved`.
+   */
+  onFailure?(error: unknown, markSaved: (result: Result) => void): boolean;
   /** Defaults to going back. */
   onSaved?(result: Result): void;
   children: ReactNode;
@@ -78,7 +81,7 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
     try {
       setSaved({ result: await onSubmit(values) });
     } catch (error) {
-      if (!onFailure?.(error)) throw error;
+      if (!onFailure?.(error, result => setSaved({ result }))) throw error;
     }
   });
 
