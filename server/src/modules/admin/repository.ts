@@ -21,7 +21,7 @@ export function selectAdminOverview({
          'members', EXISTS (SELECT FROM members WHERE institution_id = $1 AND role = 'student'),
          'course', EXISTS (SELECT FROM courses WHERE institution_id = $1),
          'section', EXISTS (SELECT FROM sections WHERE institution_id = $1),
-         'enrollment', EXISTS (SELECT FROM enrollments WHERE institution_id = $1)
+         'enrollment', EXISTS (SELECT FROM sections WHERE institution_id = $1 AND enrollment_count > 0)
        ) AS "isCompleteBySetupStep"
      FROM sections
      WHERE institution_id = $1 AND term_id = (SELECT id FROM active_term)`,

@@ -1,9 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import {
   getCampusDate,
+  insertActivity,
   insertCampus,
   insertEnrollment,
   insertMember,
+  insertRegistration,
   insertSection,
   insertTaughtSection,
   insertTerm,
@@ -94,6 +96,17 @@ describe('PATCH /members/:id', () => {
     await admin.api.patch(`/members/${student.id}`, { active: false });
 
     expect((await student.api.get('/me')).body.code).toBe('inactive');
+  });
+
+  it("frees a deactivated member's seat in a future activity", async () => {
+    const { campus, admin } = await createAdministeredCampus();
+    const student = await insertMember(campus);
+    const activity = await insertActivity(campus);
+    await insertRegistration(campus, { activityId: activity.id, memberId: student.id });
+
+    await admin.api.patch(`/members/${student.id}`, { active: false });
+
+    expect((await admin.api.get(`/activities/${activity.id}`)).body.registrationCount).toBe(0);
   });
 
   it("applies a demotion to the member's next request", async () => {

@@ -1,5 +1,6 @@
 import { toCampusTime, type MemberInput } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
+import { releaseFutureSeats } from '../activities/seats';
 import { recordAudit, type AuditedChange } from '../audit/recording';
 import { deleteMemberSessions } from '../auth/sessionRepository';
 import { selectInstitution } from '../institutions/repository';
@@ -108,9 +109,13 @@ export async function applyMemberChanges(
   );
   const members = changes.map(({ after }) => after);
   const resetIds = changes.filter(change => change.resetsSignIn).map(({ after }) => after.id);
+  const deactivatedIds = changes
+    .filter(({ before, after }) => before.active && !after.active)
+    .map(({ after }) => after.id);
 
   await updateMembers(transaction, members);
   if (resetIds.length > 0) await deleteMemberSessions(transaction, resetIds);
+  if (deactivatedIds.length > 0) await releaseFutureSeats(transaction, deactivatedIds);
   await recordAudit(
     transaction,
     changes.map(({ before, after }) => toAuditedChange(after, before)),
