@@ -1,12 +1,14 @@
 import type {
   ListFilter,
   Member,
+  MemberInput,
   MemberListQuery,
   Page,
   ProfileUpdate,
   VisibleMember,
 } from '@sivitas/contract';
-import type { HttpClient } from '../http/httpClient';
+import type { LocalFile } from '@core/deviceServices';
+import type { HttpClient, TransferControls } from '../http/httpClient';
 import type { PageRequest } from '../http/pagination';
 
 export function getOwnMember(http: HttpClient): Promise<Member> {
@@ -17,9 +19,43 @@ export function updateProfile(http: HttpClient, update: ProfileUpdate): Promise<
   return http.patch('/me', update);
 }
 
+export function uploadPhoto(
+  http: HttpClient,
+  upload: TransferControls & { file: LocalFile },
+): Promise<Member> {
+  return http.uploadFile('/me/photo', { ...upload, method: 'PUT' });
+}
+
+export function removePhoto(http: HttpClient): Promise<Member> {
+  return http.delete('/me/photo');
+}
+
 export function listMembers(
   http: HttpClient,
   query: ListFilter<MemberListQuery> & PageRequest,
 ): Promise<Page<VisibleMember>> {
   return http.get('/members', query);
+}
+
+export function getMember(http: HttpClient, memberId: string): Promise<VisibleMember> {
+  return http.get(`/members/${memberId}`);
+}
+
+/** Creates the member when `memberId` is undefined. */
+export function saveMember(
+  http: HttpClient,
+  { memberId, input }: { memberId?: string; input: MemberInput },
+): Promise<Member> {
+  return memberId ? http.patch(`/members/${memberId}`, input) : http.post('/members', input);
+}
+
+export function setMemberActive(
+  http: HttpClient,
+  { memberId, active }: { memberId: string; active: boolean },
+): Promise<Member> {
+  return http.patch(`/members/${memberId}`, { active });
+}
+
+export function resetSignIn(http: HttpClient, memberId: string): Promise<Member> {
+  return http.delete(`/members/${memberId}/sso-subject`);
 }

@@ -3,6 +3,7 @@ export { admin } from './admin';
 export { announcements } from './announcements';
 export { assignments } from './assignments';
 export { attendance } from './attendance';
+export { audit } from './audit';
 export { auth } from './auth';
 export { checkIns } from './checkIns';
 export { common } from './common';

@@ -1,5 +1,137 @@
-const en = {};
+const en = {
+  title: 'Members',
+  panels: { directory: 'Directory', groups: 'Groups' },
+  roleFilters: { all: 'Everyone', student: 'Students', lecturer: 'Lecturers', admin: 'Staff' },
+  statusFilters: { all: 'All', active: 'Active', inactive: 'Inactive' },
+  emptyTitle: 'Nobody matches this filter',
+  emptyMessage: 'Choose another filter to see more members.',
+  profileTitle: 'Member profile',
+  formerMember: 'Former member',
+  viewPhoto: 'View photo',
+  about: 'About',
+  noBio: '{{name}} has not written a bio.',
+  contact: 'Contact',
+  contactVisibility: 'Only this member and admins can see these details.',
+  noContactAppTitle: 'No app can open this',
+  noContactAppMessage: 'Set up an email or phone app on this device, then try again.',
+  newTitle: 'New member',
+  editTitle: 'Edit member',
+  create: 'Add member',
+  created: 'Member added',
+  fields: {
+    fullName: 'Full name',
+    memberNumber: 'Member number',
+    email: 'Email',
+    unit: 'Unit',
+    role: 'Role',
+    canOrganize: 'Organizer',
+    phone: 'Phone',
+    bio: 'Bio',
+  },
+  hints: {
+    fullName: 'With any titles and degrees.',
+    unit: 'Study program, faculty or office.',
+    canOrganize: 'Can create and run campus activities',
+  },
+  adminNotice:
+    'Admins can change everything in the institution, teach sections and organize activities.',
+  signInNotice:
+    'Changing the email or member number that campus sign-in uses signs this member out on every phone.',
+  account: 'Account',
+  addedOn: 'Added on {{date}}',
+  unlinkedTitle: 'No campus account linked',
+  unlinkedDescription: 'It is linked at the next sign-in',
+  resetSignIn: {
+    label: 'Reset sign-in',
+    description: 'Unlink the campus account',
+    title: 'Reset this member’s sign-in?',
+    message:
+      '{{name}} will be signed out on every phone. The next sign-in links their campus account again.',
+    success: 'Sign-in reset',
+  },
+  deactivate: {
+    label: 'Deactivate',
+    description: 'Block sign-in and keep the records',
+    title: 'Deactivate this member?',
+    message:
+      '{{name}} loses access at once, and their seats in upcoming activities are freed. Their posts and grades stay.',
+    success: 'Member deactivated',
+  },
+  reactivate: {
+    label: 'Reactivate',
+    description: 'Allow sign-in again',
+    title: 'Reactivate this member?',
+    message: '{{name}} can sign in again and returns to the directory.',
+    success: 'Member reactivated',
+  },
+};
 
-const id: typeof en = {};
+const id: typeof en = {
+  title: 'Anggota',
+  panels: { directory: 'Direktori', groups: 'Grup' },
+  roleFilters: { all: 'Semua', student: 'Mahasiswa', lecturer: 'Dosen', admin: 'Staf' },
+  statusFilters: { all: 'Semua', active: 'Aktif', inactive: 'Nonaktif' },
+  emptyTitle: 'Tidak ada anggota untuk filter ini',
+  emptyMessage: 'Pilih filter lain untuk melihat anggota lainnya.',
+  profileTitle: 'Profil anggota',
+  formerMember: 'Mantan anggota',
+  viewPhoto: 'Lihat foto',
+  about: 'Tentang',
+  noBio: '{{name}} belum menulis bio.',
+  contact: 'Kontak',
+  contactVisibility: 'Hanya anggota ini dan admin yang dapat melihat kontak ini.',
+  noContactAppTitle: 'Tidak ada aplikasi untuk membukanya',
+  noContactAppMessage: 'Siapkan aplikasi email atau telepon di perangkat ini, lalu coba lagi.',
+  newTitle: 'Anggota baru',
+  editTitle: 'Ubah anggota',
+  create: 'Tambah anggota',
+  created: 'Anggota ditambahkan',
+  fields: {
+    fullName: 'Nama lengkap',
+    memberNumber: 'NIM/NIP',
+    email: 'Email',
+    unit: 'Unit',
+    role: 'Peran',
+    canOrganize: 'Penyelenggara',
+    phone: 'Telepon',
+    bio: 'Bio',
+  },
+  hints: {
+    fullName: 'Beserta gelar, jika ada.',
+    unit: 'Program studi, fakultas, atau biro.',
+    canOrganize: 'Dapat membuat dan mengelola kegiatan',
+  },
+  adminNotice:
+    'Admin dapat mengubah semua data kampus, mengajar kelas, dan menyelenggarakan kegiatan.',
+  signInNotice:
+    'Mengubah email atau NIM/NIP yang dipakai untuk masuk akan mengeluarkan anggota ini dari semua ponsel.',
+  account: 'Akun',
+  addedOn: 'Ditambahkan pada {{date}}',
+  unlinkedTitle: 'Akun kampus belum tertaut',
+  unlinkedDescription: 'Tertaut saat anggota ini masuk',
+  resetSignIn: {
+    label: 'Atur ulang akses masuk',
+    description: 'Lepas tautan akun kampus',
+    title: 'Atur ulang akses masuk anggota ini?',
+    message:
+      '{{name}} akan dikeluarkan dari semua ponsel. Akun kampusnya ditautkan kembali saat masuk berikutnya.',
+    success: 'Akses masuk diatur ulang',
+  },
+  deactivate: {
+    label: 'Nonaktifkan',
+    description: 'Tutup akses, datanya tetap tersimpan',
+    title: 'Nonaktifkan anggota ini?',
+    message:
+      '{{name}} langsung kehilangan akses, dan kursinya di kegiatan mendatang dilepas. Kiriman dan nilainya tetap tersimpan.',
+    success: 'Anggota dinonaktifkan',
+  },
+  reactivate: {
+    label: 'Aktifkan kembali',
+    description: 'Izinkan masuk lagi',
+    title: 'Aktifkan kembali anggota ini?',
+    message: '{{name}} dapat masuk lagi dan kembali muncul di direktori.',
+    success: 'Anggota diaktifkan kembali',
+  },
+};
 
 export const members = { en, id };

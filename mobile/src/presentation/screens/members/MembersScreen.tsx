@@ -1,0 +1,37 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScreenProps } from '@core/routes';
+import { OnlineButton, Screen, ScreenHeader, SegmentedControl } from '@presentation/components';
+import { MemberDirectory } from './MemberDirectory';
+
+const STATUS_FILTERS = ['all', 'active', 'inactive'] as const;
+
+export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode {
+  const { t } = useTranslation();
+  const [statusFilter, setStatusFilter] = useState<(typeof STATUS_FILTERS)[number]>('all');
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={t('members.title')}>
+          <SegmentedControl
+            choices={STATUS_FILTERS.map(value => ({
+              value,
+              label: t(`members.statusFilters.${value}`),
+            }))}
+            value={statusFilter}
+            onChange={setStatusFilter}
+          />
+        </ScreenHeader>
+      }
+      footer={
+        <OnlineButton
+          icon="plus"
+          label={t('members.newTitle')}
+          onPress={() => navigation.navigate('MemberForm', {})}
+        />
+      }
+    >
+      <MemberDirectory status={statusFilter === 'all' ? undefined : statusFilter} />
+    </Screen>
+  );
+}
