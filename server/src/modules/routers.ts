@@ -8,6 +8,7 @@ import { auditRouter } from './audit/routes';
 import { sessionRouter, signInRouter } from './auth/routes';
 import { certificatePageRouter } from './certificates/publicRoutes';
 import { certificateRouter } from './certificates/routes';
+import { checkInPageRouter } from './checkIns/publicRoutes';
 import { checkInRouter } from './checkIns/routes';
 import { courseRouter } from './courses/routes';
 import { discussionRouter } from './discussions/routes';
@@ -32,6 +33,7 @@ export const publicRouters = [
   activityPageRouter,
   certificatePageRouter,
   emailLinkRouter,
+  checkInPageRouter,
   healthRouter,
   imageRouter,
   signInRouter,

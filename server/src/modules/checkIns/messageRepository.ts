@@ -1,0 +1,59 @@
+import {
+  idSchema,
+  timestampSchema,
+  type Page,
+  type PageQuery,
+  type RegistrantMessage,
+} from '@sivitas/contract';
+import { z } from 'zod';
+import type { InstitutionContext } from '../../context';
+import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
+
+const SELECT_MESSAGES = `SELECT message.id, message.activity_id AS "activityId",
+    message.sender_id AS "senderId", sender.full_name AS "senderName", message.body,
+    message.recipient_count AS "recipientCount", message.created_at AS "createdAt"
+  FROM activity_messages message
+  JOIN members sender ON sender.institution_id = $1 AND sender.id = message.sender_id
+  WHERE message.institution_id = $1 AND message.activity_id = $2`;
+
+const sortKeySchema = z.tuple([timestampSchema, idSchema]);
+
+export async function selectMessages(
+  { database, institutionId }: InstitutionContext,
+  activityId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<RegistrantMessage>> {
+  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const rows = await database.queryRows<RegistrantMessage>(
+    `${SELECT_MESSAGES} AND (message.created_at, message.id) < ($3, $4)
+     ORDER BY message.created_at DESC, message.id DESC
+     LIMIT $5`,
+    [institutionId, activityId, beforeTime, beforeId, limit + 1],
+  );
+  return createPage(rows, limit, message => [message.createdAt, message.id]);
+}
+
+export function findSentMessage(
+  { database, institutionId }: InstitutionContext,
+  { activityId, id, senderId }: RegistrantMessage,
+): Promise<RegistrantMessage | undefined> {
+  return database.queryFirstRow(
+    `${SELECT_MESSAGES} AND message.id = $3 AND message.sender_id = $4`,
+    [institutionId, activityId, id, senderId],
+  );
+}
+
+/** Returns false when a message with this id exists. */
+export async function insertMessage(
+  { database, institutionId }: InstitutionContext,
+  { id, activityId, senderId, body, recipientCount, createdAt }: RegistrantMessage,
+): Promise<boolean> {
+  const rowCount = await database.execute(
+    `INSERT INTO activity_messages
+       (institution_id, id, activity_id, sender_id, body, recipient_count, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT DO NOTHING`,
+    [institutionId, id, activityId, senderId, body, recipientCount, createdAt],
+  );
+  return rowCount === 1;
+}
