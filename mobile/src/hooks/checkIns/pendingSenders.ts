@@ -1,13 +1,21 @@
-import type { PendingWrite } from '@core/pendingWrites';
+import type { Registrant } from '@sivitas/contract';
+import type { CheckInWrite } from '@core/checkIns';
+import { markCheckIn } from '@data/api/checkIns';
 import type { SenderContext } from '../pendingWrites/senderContext';
+import { getRegistrantsKey } from './checkInQueries';
 
 export async function sendCheckIn(
-  { http }: SenderContext,
-  { payload, createdAt }: PendingWrite<'checkIn'>,
+  { http, queryClient }: SenderContext,
+  { payload, createdAt }: CheckInWrite,
 ): Promise<void> {
-  const { activityId, memberId, checkedIn } = payload;
-  await http.put(`/activities/${activityId}/check-ins/${memberId}`, {
-    checkedIn,
-    markedAt: createdAt,
-  });
+  const input = { checkedIn: payload.checkedIn, markedAt: createdAt };
+  const { activityId, memberId, checkedInAt } = await markCheckIn(http, payload, input);
+
+  const queryKey = getRegistrantsKey(activityId);
+  if (!queryClient.getQueryData(queryKey)) return;
+  // A reload that started before this write would restore the earlier value.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData<Registrant[]>(queryKey, registrants =>
+    registrants?.map(row => (row.memberId === memberId ? { ...row, checkedInAt } : row)),
+  );
 }

@@ -1,0 +1,169 @@
+import {
+  canMarkCheckIns,
+  getCheckInOpeningTime,
+  getCheckInPhase,
+  type ActivityDetail,
+  type Registrant,
+  type WaitlistEntry,
+} from '@sivitas/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { countAttendance, isCheckedIn, searchByMember, type CheckInWrites } from '@core/checkIns';
+import type { ScreenProps } from '@core/routes';
+import { useRegistrantsQuery, useWaitlistQuery } from '@hooks/checkIns/checkInQueries';
+import { useCheckInWrites } from '@hooks/checkIns/useCheckInWrites';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useFormatter } from '@hooks/useFormatter';
+import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
+import { useNow } from '@hooks/useNow';
+import {
+  FilterChips,
+  IconButton,
+  MemberRow,
+  Notice,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Stat,
+} from '@presentation/components';
+import { AttendanceTotals } from './AttendanceTotals';
+import { ManagedActivityLoader } from './ManagedActivityLoader';
+import { RegistrantActions } from './RegistrantActions';
+import { CheckInRow, WaitlistRow } from './RegistrantRows';
+import { useCheckInToggle } from './useCheckInToggle';
+
+const CHECK_IN_FILTERS = ['all', 'notCheckedIn', 'waitlist'] as const;
+const REGISTRATION_FILTERS = ['all', 'waitlist'] as const;
+type Filter = (typeof CHECK_IN_FILTERS)[number];
+
+function RefusedWritesNotice({ writes }: { writes: CheckInWrites }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const count = Array.from(writes.values()).filter(write => write.refusalCode !== null).length;
+  if (count === 0) return null;
+  return (
+    <Notice
+      tone="error"
+      message={t('checkIns.registrants.notSaved', { count })}
+      action={{
+        label: t('checkIns.registrants.review'),
+        onPress: () => navigation.navigate('PendingWrites'),
+      }}
+    />
+  );
+}
+
+function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDateTime, formatNumber } = useFormatter();
+  const navigation = useAppNavigation();
+  const isKeyboardShown = useIsKeyboardShown();
+  const phase = getCheckInPhase(activity, useNow());
+  const registrantsQuery = useRegistrantsQuery(activity.id, { isPolling: phase === 'open' });
+  const waitlistQuery = useWaitlistQuery(activity.id);
+  const writes = useCheckInWrites(activity.id);
+  const [searchText, setSearchText] = useState('');
+  const [filter, setFilter] = useState<Filter>('all');
+  // These stay under "Not checked in" until the filter changes, so that a wrong tap can be undone.
+  const [tappedIds, setTappedIds] = useState<string[]>([]);
+  const toggleCheckIn = useCheckInToggle(activity, id => setTappedIds(ids => [...ids, id]));
+
+  function matchesFilter(registrant: Registrant): boolean {
+    if (filter === 'all') return true;
+    return !isCheckedIn(registrant, writes) || tappedIds.includes(registrant.memberId);
+  }
+
+  function changeFilter(newFilter: Filter): void {
+    setFilter(newFilter);
+    setTappedIds([]);
+  }
+
+  function renderEntry(entry: Registrant | WaitlistEntry): ReactNode {
+    const { member, memberId } = entry;
+    if ('waitlistPosition' in entry) return <WaitlistRow entry={entry} />;
+    if (canMarkCheckIns(phase)) {
+      return (
+        <CheckInRow registrant={entry} write={writes.get(memberId)} onToggle={toggleCheckIn} />
+      );
+    }
+    return (
+      <MemberRow
+        member={member}
+        onPress={() => navigation.navigate('MemberProfile', { memberId })}
+      />
+    );
+  }
+
+  const registrants = registrantsQuery.data;
+  const entries: (Registrant | WaitlistEntry)[] | undefined =
+    filter === 'waitlist' ? waitlistQuery.data : registrants?.filter(matchesFilter);
+  const filters = canMarkCheckIns(phase) ? CHECK_IN_FILTERS : REGISTRATION_FILTERS;
+  const waitlistCount = waitlistQuery.data?.length ?? activity.waitlistCount;
+  const openingTime = formatDateTime(getCheckInOpeningTime(activity), 'short');
+
+  // On a small phone, the totals and actions would leave no room for matches above the keyboard.
+  const header = registrants && (
+    <>
+      {!isKeyboardShown && (
+        <>
+          <AttendanceTotals {...countAttendance(registrants, writes)}>
+            <Stat value={formatNumber(waitlistCount)} label={t('checkIns.waitlisted')} />
+          </AttendanceTotals>
+          {registrants.length > 0 && <RegistrantActions activity={activity} />}
+          {phase === 'upcoming' && (
+            <Notice icon="clock-outline" message={t('checkIns.opensAt', { time: openingTime })} />
+          )}
+        </>
+      )}
+      <RefusedWritesNotice writes={writes} />
+      <SearchField placeholder={t('checkIns.registrants.search')} onSearch={setSearchText} />
+      <FilterChips
+        choices={filters.map(value => ({ value, label: t(`checkIns.filters.${value}.label`) }))}
+        value={filter}
+        onChange={changeFilter}
+      />
+    </>
+  );
+
+  return (
+    <QueryList
+      query={filter === 'waitlist' ? waitlistQuery : registrantsQuery}
+      items={entries && searchByMember(entries, searchText)}
+      getKey={entry => entry.memberId}
+      renderItem={renderEntry}
+      searchText={searchText}
+      header={header}
+      empty={{
+        icon: 'account-multiple-outline',
+        title: t(`checkIns.filters.${filter}.emptyTitle`),
+        message: t(`checkIns.filters.${filter}.emptyMessage`),
+      }}
+    />
+  );
+}
+
+export function RegistrantsScreen({ route, navigation }: ScreenProps<'Registrants'>): ReactNode {
+  const { t } = useTranslation();
+  const { activityId } = route.params;
+  const title = t('checkIns.registrants.title');
+  const unitsButton = (
+    <IconButton
+      icon="chart-box-outline"
+      label={t('checkIns.units.title')}
+      onPress={() => navigation.navigate('UnitAttendance', { activityId })}
+    />
+  );
+
+  return (
+    <ManagedActivityLoader activityId={activityId} title={title} skeleton="rows">
+      {activity => (
+        <Screen
+          header={<ScreenHeader title={title} subtitle={activity.title} actions={unitsButton} />}
+        >
+          <RegistrantList activity={activity} />
+        </Screen>
+      )}
+    </ManagedActivityLoader>
+  );
+}
