@@ -21,6 +21,7 @@ import {
   type QueryState,
 } from '@presentation/components';
 import { createThemedStyles, radius, sizes, spacing } from '@presentation/theme';
+import { ParticipationCard } from '../checkIns/ParticipationCard';
 import { ActivityArt } from './ActivityArt';
 import { ActivityFacts } from './ActivityFacts';
 import { ActivityFooter } from './ActivityFooter';
@@ -82,6 +83,7 @@ function DetailContent({
             {activity.title}
           </Text>
           <ActivityNotices activity={activity} />
+          <ParticipationCard activity={activity} />
           <ActivityFacts activity={activity} />
           {activity.description ? (
             <TitledBlock title={t('activities.detail.about')}>
