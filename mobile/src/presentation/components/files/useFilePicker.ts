@@ -1,8 +1,4 @@
-import {
-  ATTACHMENT_MIME_TYPES,
-  MAX_FILE_SIZE_BYTES,
-  MAX_IMAGE_DIMENSION_PX,
-} from '@sivitas/contract';
+import { MAX_FILE_SIZE_BYTES, MAX_IMAGE_DIMENSION_PX, PDF_MIME_TYPE } from '@sivitas/contract';
 import { useTranslation } from 'react-i18next';
 import type { LocalFile, PickResult } from '@core/deviceServices';
 import { useFormatter } from '@hooks/useFormatter';
@@ -14,7 +10,7 @@ import { useMenu, type MenuItem } from '../overlays/useMenu';
 type OnPicked = (file: LocalFile) => void;
 
 interface FilePicker {
-  /** Offers a PDF or image file, the photo library and the camera. */
+  /** Offers a PDF file, the photo library and the camera. */
   pickAttachment(onPicked: OnPicked): void;
   /** Offers the photo library and the camera, followed by `extraItems`. */
   pickImage(onPicked: OnPicked, extraItems?: (MenuItem | false)[]): void;
@@ -91,7 +87,8 @@ export function useFilePicker(): FilePicker {
             icon: 'file-document-outline',
             label: t('files.sources.document'),
             needsConnection: true,
-            onPress: () => pickDocument(ATTACHMENT_MIME_TYPES, onPicked),
+            // The file dialog does not resize images, so those come from the other two sources.
+            onPress: () => pickDocument([PDF_MIME_TYPE], onPicked),
           },
           ...createImageItems(onPicked),
         ],

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getFailureCode, type FailureCode } from '@core/apiError';
 import type { TransferControls } from '@data/http/httpClient';
 import { describeFailure } from '@shared/failureMessages';
 import { Button } from '../controls/Button';
@@ -11,6 +12,15 @@ import { IconTile } from '../display/Tile';
 import { Column, Row } from '../layout/Stack';
 import { useSheet } from '../overlays/Sheet';
 import { SheetFrame } from '../overlays/SheetFrame';
+
+/** Any other failure is a refusal of the file, which the server would repeat. */
+const RETRYABLE_CODES: FailureCode[] = [
+  'offline',
+  'timeout',
+  'unavailable',
+  'rate_limited',
+  'internal_error',
+];
 
 interface Transfer<Result> {
   direction: 'upload' | 'download';
@@ -34,6 +44,7 @@ function TransferSheet<Result>({
   const [attemptNumber, setAttemptNumber] = useState(1);
   const [fraction, setFraction] = useState(0);
   const [failureMessage, setFailureMessage] = useState('');
+  const [canRetry, setCanRetry] = useState(false);
   const title = t(failureMessage ? `files.${direction}Failed` : `files.${direction}ing`);
 
   const runAttempt = useEffectEvent(async (signal: AbortSignal) => {
@@ -45,6 +56,7 @@ function TransferSheet<Result>({
       onSuccess(result);
     } catch (error) {
       setFailureMessage(describeFailure(t, error));
+      setCanRetry(RETRYABLE_CODES.includes(getFailureCode(error)));
     }
   });
 
@@ -84,7 +96,7 @@ function TransferSheet<Result>({
         <ProgressBar fraction={fraction} />
       )}
       <Column gap="sm">
-        {failureMessage ? (
+        {failureMessage && canRetry ? (
           <OnlineButton
             label={t('common.actions.retry')}
             onPress={() => setAttemptNumber(attemptNumber + 1)}
