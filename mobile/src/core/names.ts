@@ -33,3 +33,8 @@ export function matchesSearch(text: string, query: string): boolean {
     .split(/\s+/)
     .every(word => normalizedText.includes(word));
 }
+
+/** `Basis Data B`. */
+export function getSectionTitle(section: { courseTitle: string; name: string }): string {
+  return `${section.courseTitle} ${section.name}`;
+}

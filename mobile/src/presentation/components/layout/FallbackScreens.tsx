@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { FailureCode } from '@core/apiError';
+import type { ApiQuery } from '@hooks/api/useApiQuery';
 import { FailureView } from '../states/FailureView';
 import { QueryFallback, type QueryState } from '../states/QueryStatus';
 import type { SkeletonShape } from '../states/Skeleton';
@@ -47,5 +48,23 @@ export function RefusalScreen({
         <FailureView code={code} />
       </ScrollContent>
     </Screen>
+  );
+}
+
+/**
+ * Stands in for a screen whose record is looked up in the results of `queries`. A cached list can
+ * predate the record, so it counts as not found only once every query has finished loading.
+ */
+export function MissingRecordScreen({
+  queries,
+  ...props
+}: Omit<QueryFallbackScreenProps, 'query'> & { queries: ApiQuery<unknown>[] }): ReactNode {
+  const query =
+    queries.find(({ error }) => error) ??
+    queries.find(({ isSuccess, fetchStatus }) => !isSuccess || fetchStatus !== 'idle');
+  return query ? (
+    <QueryFallbackScreen {...props} query={query} />
+  ) : (
+    <RefusalScreen code="not_found" />
   );
 }

@@ -15,6 +15,7 @@ import { spacing, useCourseHue, useTheme } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
 import { AnnouncementsTab } from '../announcements/AnnouncementsTab';
 import { AssignmentsTab } from '../assignments/AssignmentsTab';
+import { AttendancePrefetch } from '../attendance/AttendancePrefetch';
 import { AttendanceTab } from '../attendance/AttendanceTab';
 import { DiscussionTab } from '../discussions/DiscussionTab';
 import { GradesTab } from '../grades/GradesTab';
@@ -83,6 +84,7 @@ function CourseDetail({
       <Column fill style={{ marginTop: spacing.md }}>
         <TabContent section={section} tab={tab} />
       </Column>
+      {section.canManage && <AttendancePrefetch sectionId={section.id} />}
     </Screen>
   );
 }

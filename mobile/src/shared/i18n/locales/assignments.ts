@@ -1,5 +1,131 @@
-const en = {};
+const en = {
+  assignment: 'Assignment',
+  past: 'Past due date',
+  due: 'Due: {{time}}',
+  dueAtTime: 'Due at {{time}}',
+  states: {
+    open: 'Not submitted',
+    missing: 'Missing',
+    submitted: 'Submitted',
+    late: 'Submitted late',
+  },
+  submittedCount: '{{submittedCount}} of {{studentCount}} submitted',
+  unscoredCount: '{{unscoredCount}} to score',
+  emptyTitle: 'No assignments yet',
+  emptyLecturer: 'Set a due date, and students submit their work here.',
+  emptyStudent: 'Assignments and their due dates appear here once your lecturer sets them.',
 
-const id: typeof en = {};
+  newTitle: 'New assignment',
+  editTitle: 'Edit assignment',
+  create: 'Create assignment',
+  created: 'Assignment created',
+  title: 'Title',
+  instructions: 'Instructions',
+  dueDate: 'Due date',
+  dueNotice:
+    'Students can replace their file until the due date. A first file after it is marked late.',
+  movedDueNotice: 'Moving the due date also changes which submissions count as late.',
+  delete: 'Delete assignment',
+  deleteTitle: 'Delete this assignment?',
+  deleteMessage: 'Students will no longer see “{{title}}”. This cannot be undone.',
+  deleted: 'Assignment deleted',
+
+  yourWork: 'Your work',
+  noFile: 'No file yet',
+  submit: 'Submit a file',
+  replace: 'Replace file',
+  uploaded: 'Your work is submitted',
+  replaceNotice: 'You can replace your file until the due date.',
+  lateNotice: 'The due date has passed. You can still submit once, and it will be marked late.',
+  closedNotice: 'The due date has passed, so this file can no longer be replaced.',
+
+  filters: {
+    all: 'All ({{studentCount}})',
+    unscored: 'To score ({{studentCount}})',
+    unsubmitted: 'Not submitted ({{studentCount}})',
+    late: 'Late ({{studentCount}})',
+  },
+  noStudentsTitle: 'Nobody to show',
+  noStudents: {
+    all: 'No students are enrolled in this section yet.',
+    unscored: 'No submission is waiting for a score.',
+    unsubmitted: 'Every student has submitted.',
+    late: 'Nobody submitted after the due date.',
+  },
+  submission: 'Submission',
+  score: 'Score',
+  addScore: 'Add score',
+  scoreValue: 'Score {{score}}',
+  scoreHint: 'The student sees it once grades are published.',
+  saveScore: 'Save score',
+  saveAndNext: 'Save and go to next',
+  scoreSaved: 'Score saved',
+};
+
+const id: typeof en = {
+  assignment: 'Tugas',
+  past: 'Lewat tenggat',
+  due: 'Tenggat: {{time}}',
+  dueAtTime: 'Tenggat pukul {{time}}',
+  states: {
+    open: 'Belum dikumpulkan',
+    missing: 'Terlewat',
+    submitted: 'Dikumpulkan',
+    late: 'Terlambat',
+  },
+  submittedCount: '{{submittedCount}} dari {{studentCount}} terkumpul',
+  unscoredCount: '{{unscoredCount}} belum dinilai',
+  emptyTitle: 'Belum ada tugas',
+  emptyLecturer: 'Tentukan tenggatnya, lalu mahasiswa mengumpulkan tugas di sini.',
+  emptyStudent: 'Tugas beserta tenggatnya muncul di sini setelah diberikan dosen.',
+
+  newTitle: 'Tugas baru',
+  editTitle: 'Ubah tugas',
+  create: 'Buat tugas',
+  created: 'Tugas dibuat',
+  title: 'Judul',
+  instructions: 'Petunjuk',
+  dueDate: 'Tenggat',
+  dueNotice:
+    'Mahasiswa dapat mengganti berkas hingga tenggat. Berkas pertama sesudahnya ditandai terlambat.',
+  movedDueNotice: 'Mengubah tenggat juga mengubah pengumpulan yang dihitung terlambat.',
+  delete: 'Hapus tugas',
+  deleteTitle: 'Hapus tugas ini?',
+  deleteMessage:
+    'Mahasiswa tidak akan melihat “{{title}}” lagi. Tindakan ini tidak dapat dibatalkan.',
+  deleted: 'Tugas dihapus',
+
+  yourWork: 'Pekerjaan Anda',
+  noFile: 'Belum ada berkas',
+  submit: 'Kumpulkan tugas',
+  replace: 'Ganti berkas',
+  uploaded: 'Tugas berhasil dikumpulkan',
+  replaceNotice: 'Berkas dapat diganti hingga tenggat.',
+  lateNotice:
+    'Tenggat sudah lewat. Anda masih bisa mengumpulkan satu kali, dengan tanda terlambat.',
+  closedNotice: 'Tenggat sudah lewat, jadi berkas ini tidak dapat diganti lagi.',
+
+  filters: {
+    all: 'Semua ({{studentCount}})',
+    unscored: 'Belum dinilai ({{studentCount}})',
+    unsubmitted: 'Belum mengumpulkan ({{studentCount}})',
+    late: 'Terlambat ({{studentCount}})',
+  },
+  noStudentsTitle: 'Tidak ada mahasiswa',
+  noStudents: {
+    all: 'Belum ada peserta di kelas ini.',
+    unscored: 'Tidak ada tugas yang menunggu nilai.',
+    unsubmitted: 'Semua mahasiswa sudah mengumpulkan.',
+    late: 'Tidak ada yang mengumpulkan setelah tenggat.',
+  },
+  submission: 'Pengumpulan tugas',
+  score: 'Nilai',
+  addScore: 'Beri nilai',
+  scoreValue: 'Nilai {{score}}',
+  scoreHint: 'Mahasiswa melihatnya setelah nilai diterbitkan.',
+  saveScore: 'Simpan nilai',
+  saveAndNext: 'Simpan dan lanjut',
+  scoreSaved: 'Nilai disimpan',
+};
 
 export const assignments = { en, id };

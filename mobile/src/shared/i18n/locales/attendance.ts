@@ -1,5 +1,109 @@
-const en = {};
+const en = {
+  title: 'Attendance',
+  meeting: 'Meeting {{number}}',
+  statuses: { present: 'Present', late: 'Late', excused: 'Excused', absent: 'Absent' },
+  statusCounts: {
+    present: '{{markCount}} present',
+    late: '{{markCount}} late',
+    excused: '{{markCount}} excused',
+    absent: '{{markCount}} absent',
+  },
+  unmarked: 'Not marked',
+  emptyTitle: 'No attendance yet',
+  emptyLecturer: 'Mark each student with one tap. It also works without a connection.',
+  emptyStudent: 'Your record appears here once your lecturer takes attendance.',
 
-const id: typeof en = {};
+  ownRate: 'Your attendance',
+  attendedMeetings_one: 'Attended {{attendedCount}} of {{count}} meeting',
+  attendedMeetings_other: 'Attended {{attendedCount}} of {{count}} meetings',
+  lowRateWarning: 'Your attendance is under {{minimum}}%. Talk to your lecturer about it.',
+
+  takeToday: 'Take attendance today',
+  otherDate: 'Take attendance for another date',
+  meetingDate: 'Date of the meeting',
+  dateHasSession: 'Attendance is already open for this date.',
+  continueMeeting: 'Continue meeting {{number}}',
+  anotherMeeting: 'Open another meeting',
+  anotherMeetingHint: 'For a second class on the same day',
+  lockedTitle: 'This date is locked',
+  attendedCount: '{{attendedCount}} of {{studentCount}} attended',
+  unmarkedCount: '{{unmarkedCount}} not marked',
+
+  search: 'Name or member number',
+  markAll: 'Mark everyone present',
+  markRest_one: 'Mark the last one present',
+  markRest_other: 'Mark the other {{count}} present',
+  notSaved: 'Not saved',
+  review: 'Review',
+  noStudentsTitle: 'No students yet',
+  noStudentsMessage: 'Students appear here once campus administration enrolls them.',
+  delete: 'Delete meeting',
+  deleteTitle: 'Delete meeting {{number}}?',
+  deleteMessage_one: 'Its {{count}} mark is deleted too. This cannot be undone.',
+  deleteMessage_other: 'Its {{count}} marks are deleted too. This cannot be undone.',
+  deleted: 'Meeting deleted',
+
+  report: 'Attendance report',
+  classRate: 'Class attendance',
+  underMinimum: 'Under {{minimum}}%',
+  noneLowTitle: 'Everyone is on track',
+  noneLowMessage: 'No student’s attendance is under {{minimum}}%.',
+  export: 'Export to Excel',
+};
+
+const id: typeof en = {
+  title: 'Presensi',
+  meeting: 'Pertemuan {{number}}',
+  statuses: { present: 'Hadir', late: 'Terlambat', excused: 'Izin', absent: 'Alpa' },
+  statusCounts: {
+    present: '{{markCount}} hadir',
+    late: '{{markCount}} terlambat',
+    excused: '{{markCount}} izin',
+    absent: '{{markCount}} alpa',
+  },
+  unmarked: 'Belum dicatat',
+  emptyTitle: 'Belum ada presensi',
+  emptyLecturer: 'Catat setiap mahasiswa dengan satu ketukan. Bisa juga tanpa koneksi.',
+  emptyStudent: 'Kehadiran Anda muncul di sini setelah dosen mengisi presensi.',
+
+  ownRate: 'Kehadiran Anda',
+  attendedMeetings_one: 'Mengikuti {{attendedCount}} dari {{count}} pertemuan',
+  attendedMeetings_other: 'Mengikuti {{attendedCount}} dari {{count}} pertemuan',
+  lowRateWarning: 'Kehadiran Anda di bawah {{minimum}}%. Bicarakan dengan dosen Anda.',
+
+  takeToday: 'Isi presensi hari ini',
+  otherDate: 'Isi presensi untuk tanggal lain',
+  meetingDate: 'Tanggal pertemuan',
+  dateHasSession: 'Presensi tanggal ini sudah dibuka.',
+  continueMeeting: 'Lanjutkan pertemuan {{number}}',
+  anotherMeeting: 'Buka pertemuan lain',
+  anotherMeetingHint: 'Untuk kuliah kedua pada hari yang sama',
+  lockedTitle: 'Tanggal ini sudah terkunci',
+  attendedCount: '{{attendedCount}} dari {{studentCount}} hadir',
+  unmarkedCount: '{{unmarkedCount}} belum dicatat',
+
+  search: 'Nama atau NIM',
+  markAll: 'Tandai semua hadir',
+  markRest_one: 'Tandai {{count}} lainnya hadir',
+  markRest_other: 'Tandai {{count}} lainnya hadir',
+  notSaved: 'Belum tersimpan',
+  review: 'Tinjau',
+  noStudentsTitle: 'Belum ada peserta kelas',
+  noStudentsMessage: 'Mahasiswa muncul di sini setelah didaftarkan administrasi kampus.',
+  delete: 'Hapus pertemuan',
+  deleteTitle: 'Hapus pertemuan {{number}}?',
+  deleteMessage_one:
+    '{{count}} catatan presensi ikut terhapus. Tindakan ini tidak dapat dibatalkan.',
+  deleteMessage_other:
+    '{{count}} catatan presensi ikut terhapus. Tindakan ini tidak dapat dibatalkan.',
+  deleted: 'Pertemuan dihapus',
+
+  report: 'Rekap presensi',
+  classRate: 'Kehadiran kelas',
+  underMinimum: 'Di bawah {{minimum}}%',
+  noneLowTitle: 'Semua memenuhi batas',
+  noneLowMessage: 'Tidak ada mahasiswa dengan kehadiran di bawah {{minimum}}%.',
+  export: 'Ekspor ke Excel',
+};
 
 export const attendance = { en, id };

@@ -1,0 +1,196 @@
+import {
+  canEditAttendance,
+  type AttendanceStatus,
+  type Enrollment,
+  type MemberSummary,
+  type Section,
+} from '@sivitas/contract';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { applyPendingMarks, countStatuses, type NumberedSession } from '@core/attendance';
+import { getSectionTitle, matchesSearch } from '@core/names';
+import type { ScreenProps } from '@core/routes';
+import { useAttendanceSessions, useMarksQuery } from '@hooks/attendance/attendanceQueries';
+import { useAttendanceActions } from '@hooks/attendance/useAttendanceActions';
+import { useSession } from '@hooks/auth/useSession';
+import { useRosterQuery, useSectionQuery } from '@hooks/courses/sectionQueries';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useCampusDate } from '@hooks/useCampusDate';
+import { useFormatter } from '@hooks/useFormatter';
+import {
+  Button,
+  MissingRecordScreen,
+  Notice,
+  PendingBadge,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  type QueryState,
+} from '@presentation/components';
+import { joinDetails } from '@shared/formatter';
+import { MarkRow } from './MarkRow';
+import { SessionMenuButton } from './SessionMenuButton';
+import { StatusTotals } from './StatusTotals';
+
+const MIN_SEARCHABLE_STUDENT_COUNT = 50;
+
+interface SessionProps {
+  session: NumberedSession;
+  isEditable: boolean;
+}
+
+function SessionAction({ session, isEditable }: SessionProps): ReactNode {
+  if (session.writes.some(write => write.refusalCode === null)) return <PendingBadge />;
+  return isEditable && session.isOnServer && <SessionMenuButton session={session} />;
+}
+
+function SessionNotice({ session, isEditable }: SessionProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const refusalCode = session.writes.find(write => write.refusalCode)?.refusalCode;
+  if (refusalCode) {
+    return (
+      <Notice
+        tone="error"
+        title={t('attendance.notSaved')}
+        message={t(`errors.codes.${refusalCode}`)}
+        action={{
+          label: t('attendance.review'),
+          onPress: () => navigation.navigate('PendingWrites'),
+        }}
+      />
+    );
+  }
+  if (isEditable) return null;
+  return (
+    <Notice tone="neutral" icon="lock-outline" message={t('errors.codes.attendance_locked')} />
+  );
+}
+
+interface MarkRestButtonProps {
+  unmarkedCount: number;
+  studentCount: number;
+  onMarkRest(): void;
+}
+
+function MarkRestButton({
+  unmarkedCount,
+  studentCount,
+  onMarkRest,
+}: MarkRestButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (unmarkedCount === 0) {
+    return <Button label={t('common.actions.done')} onPress={navigation.goBack} />;
+  }
+  const label =
+    unmarkedCount === studentCount
+      ? t('attendance.markAll')
+      : t('attendance.markRest', { count: unmarkedCount });
+  return <Button variant="tonal" icon="check-all" label={label} onPress={onMarkRest} />;
+}
+
+interface SessionRosterProps {
+  section: Section;
+  session: NumberedSession;
+  rosterQuery: QueryState<Enrollment[]>;
+}
+
+function SessionRoster({ section, session, rosterQuery }: SessionRosterProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatter();
+  const { markStudents } = useAttendanceActions(section);
+  const marksQuery = useMarksQuery(section.id, session);
+  const [searchText, setSearchText] = useState('');
+  const isEditable = canEditAttendance(useSession().member.role, session.date, useCampusDate());
+
+  // Undefined until the saved marks are known, because marking the rest would overwrite them.
+  const savedStatuses = session.isOnServer ? marksQuery.data : {};
+  const statuses = savedStatuses && applyPendingMarks(savedStatuses, session.writes);
+  const students = rosterQuery.data?.map(enrollment => enrollment.student) ?? [];
+  const unmarkedStudents = students.filter(student => !statuses?.[student.id]);
+  const matchingStudents = searchText
+    ? students.filter(({ fullName, memberNumber }) =>
+        matchesSearch(`${fullName} ${memberNumber}`, searchText),
+      )
+    : students;
+  const markStudent = useCallback(
+    (student: MemberSummary, status: AttendanceStatus) =>
+      markStudents(session.id, [student], status),
+    [markStudents, session.id],
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('attendance.meeting', { number: session.number })}
+          subtitle={joinDetails(formatDate(session.date, 'weekdayShort'), getSectionTitle(section))}
+          actions={<SessionAction session={session} isEditable={isEditable} />}
+        >
+          <StatusTotals
+            counts={
+              statuses ? countStatuses(students.map(({ id }) => statuses[id])) : session.counts
+            }
+          />
+          <SessionNotice session={session} isEditable={isEditable} />
+        </ScreenHeader>
+      }
+      footer={
+        isEditable &&
+        statuses && (
+          <MarkRestButton
+            unmarkedCount={unmarkedStudents.length}
+            studentCount={students.length}
+            onMarkRest={() => markStudents(session.id, unmarkedStudents, 'present')}
+          />
+        )
+      }
+    >
+      <QueryList
+        query={session.isOnServer ? marksQuery : rosterQuery}
+        items={statuses && matchingStudents}
+        getKey={student => student.id}
+        renderItem={student => (
+          <MarkRow
+            student={student}
+            status={statuses?.[student.id]}
+            isEditable={isEditable}
+            onMark={markStudent}
+          />
+        )}
+        searchText={searchText}
+        header={
+          students.length >= MIN_SEARCHABLE_STUDENT_COUNT && (
+            <SearchField placeholder={t('attendance.search')} onSearch={setSearchText} />
+          )
+        }
+        empty={{
+          icon: 'account-group-outline',
+          title: t('attendance.noStudentsTitle'),
+          message: t('attendance.noStudentsMessage'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+export function AttendanceSessionScreen({ route }: ScreenProps<'AttendanceSession'>): ReactNode {
+  const { t } = useTranslation();
+  const { sectionId, sessionId } = route.params;
+  const sectionQuery = useSectionQuery(sectionId);
+  const rosterQuery = useRosterQuery(sectionId);
+  const { query: sessionsQuery, sessions } = useAttendanceSessions(sectionId);
+  const session = sessions?.find(({ id }) => id === sessionId);
+  if (!sectionQuery.data || !rosterQuery.data || !session) {
+    return (
+      <MissingRecordScreen
+        title={t('attendance.title')}
+        skeleton="rows"
+        queries={[sectionQuery, rosterQuery, sessionsQuery]}
+      />
+    );
+  }
+  return <SessionRoster section={sectionQuery.data} session={session} rosterQuery={rosterQuery} />;
+}
