@@ -35,15 +35,21 @@ interface GradedSectionOptions {
   /** The student's scores, in the order of `weights`. */
   scores?: number[];
   isPublished?: boolean;
+  capacity?: number;
 }
 
 /** Like `insertTaughtSection`, with components that default to UTS 40% and UAS 60%. */
 export async function insertGradedSection(
   campus: Campus,
-  { weights = { UTS: 40, UAS: 60 }, scores = [], isPublished }: GradedSectionOptions = {},
+  {
+    weights = { UTS: 40, UAS: 60 },
+    scores = [],
+    isPublished,
+    ...columns
+  }: GradedSectionOptions = {},
 ) {
   const gradesPublishedAt = isPublished ? getTimestamp(campus) : null;
-  const taughtSection = await insertTaughtSection(campus, { gradesPublishedAt });
+  const taughtSection = await insertTaughtSection(campus, { gradesPublishedAt, ...columns });
   const components = await insertGradeComponents(campus, taughtSection.section.id, weights);
   await insertScores(campus, taughtSection.student.id, components, scores);
   return { ...taughtSection, campus, components };

@@ -1,4 +1,6 @@
 export type GradeRoutes = {
-  GradeEditor: { sectionId: string };
+  GradeComponents: { sectionId: string };
+  GradeEditor: { sectionId: string; componentId?: string };
+  GradePreview: { sectionId: string };
   Transcript: undefined;
 };

@@ -1,7 +1,8 @@
 import type { SectionDetail } from '@sivitas/contract';
 import type { ReactNode } from 'react';
+import { LecturerGrades } from './LecturerGrades';
+import { OwnGrades } from './OwnGrades';
 
-export function GradesTab(props: { section: SectionDetail }): ReactNode {
-  void props;
-  return null;
+export function GradesTab({ section }: { section: SectionDetail }): ReactNode {
+  return section.canManage ? <LecturerGrades section={section} /> : <OwnGrades section={section} />;
 }

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { pressButton } from '../../support/app';
+import { findItemId, type Shot } from '../shot';
+
+function createLink(courseTitle: string, suffix = '?tab=grades'): Shot['link'] {
+  return async api => `courses/${await findItemId(api, '/sections', courseTitle)}${suffix}`;
+}
+
+async function typeScores(page: Page): Promise<void> {
+  const inputs = page.getByRole('textbox', { name: /Tugas/ });
+  await inputs.nth(1).fill('855');
+  await inputs.nth(0).fill('87,5');
+}
+
+function pressPublish(page: Page, t: TFunction): Promise<void> {
+  return pressButton(page, t('grades.publish.action'));
+}
+
+const editorLink = createLink('Struktur Data', '/grades/edit');
+
+export const shots: Shot[] = [
+  { name: 'student', login: 'student', link: createLink('Basis Data') },
+  { name: 'student-unpublished', login: 'student', link: createLink('Struktur Data') },
+  { name: 'student-editor-denied', login: 'student', link: editorLink },
+  { name: 'transcript', login: 'student', link: 'transcript', states: ['loading', 'error'] },
+  { name: 'transcript-empty', login: 'newStudent', link: 'transcript' },
+  { name: 'lecturer', login: 'lecturer', link: createLink('Struktur Data') },
+  { name: 'lecturer-published', login: 'lecturer', link: createLink('Basis Data') },
+  { name: 'lecturer-empty', login: 'lecturer', link: createLink('Etika Profesi') },
+  {
+    name: 'components',
+    login: 'lecturer',
+    link: createLink('Struktur Data', '/grades/components'),
+  },
+  {
+    name: 'components-errors',
+    login: 'lecturer',
+    link: createLink('Etika Profesi', '/grades/components'),
+    async prepare(page, t): Promise<void> {
+      await page
+        .getByRole('textbox', { name: t('grades.form.name', { number: 1 }), exact: true })
+        .fill('');
+      await page.getByLabel(t('grades.form.weightOf', { number: 2 })).fill('110');
+      await pressButton(page, t('grades.form.save'));
+    },
+  },
+  {
+    name: 'editor',
+    login: 'lecturer',
+    link: createLink('Basis Data', '/grades/edit'),
+    states: ['loading', 'error'],
+  },
+  { name: 'editor-unsaved', login: 'lecturer', link: editorLink, prepare: typeScores },
+  {
+    name: 'editor-copy',
+    login: 'lecturer',
+    link: editorLink,
+    async prepare(page, t): Promise<void> {
+      await pressButton(page, t('common.actions.more'));
+      await pressButton(page, new RegExp(t('grades.copy.action')));
+    },
+  },
+  { name: 'preview', login: 'lecturer', link: createLink('Basis Data', '/grades/preview') },
+  {
+    name: 'preview-unpublished',
+    login: 'lecturer',
+    link: createLink('Struktur Data', '/grades/preview'),
+  },
+  { name: 'publish', login: 'lecturer', link: createLink('Struktur Data'), prepare: pressPublish },
+  {
+    name: 'publish-blocked',
+    login: 'lecturer',
+    link: createLink('Struktur Data'),
+    async prepare(page, t): Promise<void> {
+      await pressButton(page, t('grades.editor.title'));
+      await typeScores(page);
+      await pressButton(page, t('common.actions.back'));
+      await pressPublish(page, t);
+    },
+  },
+];

@@ -1,0 +1,67 @@
+import { calculateMeanScore, countBlankScores, type Gradebook } from '@sivitas/contract';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { listFinalScores } from '@core/gradebook';
+import { useUnsavedScores } from '@hooks/grades/useScoreDrafts';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useFormatter } from '@hooks/useFormatter';
+import { Card, Notice, Row, Stat } from '@presentation/components';
+import { PublicationBadge } from './GradeBadges';
+
+function UnsavedScoresNotice({ gradebook }: { gradebook: Gradebook }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const unsavedScores = useUnsavedScores(gradebook);
+  const componentId = unsavedScores[0]?.component.id;
+  if (!componentId) return null;
+  return (
+    <Notice
+      tone="warning"
+      icon="content-save-alert-outline"
+      message={t('grades.unsavedCount', { count: unsavedScores.length })}
+      action={{
+        label: t('grades.review'),
+        onPress: () =>
+          navigation.navigate('GradeEditor', { sectionId: gradebook.sectionId, componentId }),
+      }}
+    />
+  );
+}
+
+/** The publication status and the class's figures, from saved scores. `children` follow them. */
+export function GradebookSummary({
+  gradebook,
+  children,
+}: {
+  gradebook: Gradebook;
+  children?: ReactNode;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const meanScore = calculateMeanScore(listFinalScores(gradebook));
+  return (
+    <>
+      <UnsavedScoresNotice gradebook={gradebook} />
+      <Card gap="md">
+        <Row>
+          <PublicationBadge publishedAt={gradebook.publishedAt} />
+        </Row>
+        <Row gap="sm" align="flex-start">
+          <Stat
+            value={formatNumber(gradebook.students.length)}
+            label={t('grades.summary.students')}
+          />
+          <Stat
+            value={meanScore === null ? '–' : formatNumber(meanScore)}
+            label={t('grades.summary.mean')}
+          />
+          <Stat
+            value={formatNumber(countBlankScores(gradebook))}
+            label={t('grades.summary.blanks')}
+          />
+        </Row>
+        {children}
+      </Card>
+    </>
+  );
+}
