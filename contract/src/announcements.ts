@@ -75,6 +75,8 @@ export const emailDeliverySchema = z.object({
   pendingCount: z.int(),
   /** Messages whose address the mail server rejected. */
   rejectedCount: z.int(),
+  /** The members of up to 20 of those messages, so that an admin can correct their addresses. */
+  rejectedRecipients: z.array(z.object({ id: idSchema, fullName: z.string(), email: z.string() })),
   /** Messages that were refused for another reason, or deferred too many times. */
   failedCount: z.int(),
 });

@@ -23,7 +23,15 @@ export function findMailing(
 ): Promise<Mailing | undefined> {
   return database.queryFirstRow(
     `SELECT is_expanded AS "isExpanded", sent_count AS "sentCount", unsent.*,
-       EXISTS (SELECT FROM email_throttle WHERE outage_started_at IS NOT NULL) AS "hasOutage"
+       EXISTS (SELECT FROM email_throttle WHERE outage_started_at IS NOT NULL) AS "hasOutage",
+       ARRAY(
+         SELECT json_build_object('id', members.id, 'fullName', full_name, 'email', email)
+         FROM email_outbox JOIN members USING (institution_id)
+         WHERE institution_id = $1 AND announcement_id = $2 AND status = 'rejected'
+           AND members.id = member_id
+         ORDER BY sort_name
+         LIMIT 20
+       ) AS "rejectedRecipients"
      FROM announcement_mailings, (
        SELECT count(*) FILTER (WHERE status IN ('pending', 'deferred')) AS "pendingCount",
          count(*) FILTER (WHERE status = 'rejected') AS "rejectedCount",

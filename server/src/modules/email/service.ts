@@ -43,14 +43,8 @@ export async function getMailingDelivery(
     await findMailing(context, announcementId),
     `the mailing of announcement ${announcementId}`,
   );
-  const { sentCount, pendingCount, rejectedCount, failedCount } = mailing;
-  return {
-    status: getDeliveryStatus(mailing),
-    sentCount,
-    pendingCount,
-    rejectedCount,
-    failedCount,
-  };
+  const { isExpanded, hasOutage, ...counts } = mailing;
+  return { status: getDeliveryStatus(mailing), ...counts };
 }
 
 /** Tries every unsent message again, at its member's current address. */

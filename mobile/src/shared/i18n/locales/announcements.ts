@@ -1,5 +1,134 @@
-const en = {};
+const en = {
+  title: 'Announcements',
+  detailTitle: 'Announcement',
+  campus: 'Campus',
+  unread: 'Unread',
+  edited: 'Edited: {{time}}',
+  markAllRead: 'Mark all as read',
+  allMarkedRead: 'All marked as read',
+  emptyTitle: 'No announcements yet',
+  emptyMessages: {
+    all: 'News from the campus, your courses and your groups appears here.',
+    campus: 'News from campus administration appears here.',
+    section: 'News about this course appears here.',
+    group: 'Post one to reach everyone in this group.',
+  },
+  noUnreadTitle: 'You’re all caught up',
+  noUnreadMessage: 'You have read every announcement.',
+  newTitle: 'New announcement',
+  editTitle: 'Edit announcement',
+  titleLabel: 'Title',
+  bodyLabel: 'Message',
+  audiences: {
+    campus: 'Every member of the campus will see this.',
+    section: 'Everyone in this class will see this.',
+    group: 'Everyone in this group will see this.',
+  },
+  sendEmail: 'Also send by email',
+  sendEmailHint: 'Each active member gets one email. Sent email can’t be recalled.',
+  editEmailNotice: 'Email that has already gone out keeps the earlier text and is not sent again.',
+  post: 'Post announcement',
+  posted: 'Announcement posted',
+  withdraw: 'Withdraw announcement',
+  withdrawTitle: 'Withdraw this announcement?',
+  withdrawMessage: 'It disappears for everyone. This cannot be undone.',
+  withdrawEmailMessage:
+    'It disappears for everyone, and email that has not gone out is stopped. This cannot be undone.',
+  withdrawn: 'Announcement withdrawn',
+  openScope: { section: 'Open course', group: 'Open group' },
+  email: {
+    title: 'Email delivery',
+    statuses: {
+      queued: 'Queued',
+      sending: 'Sending',
+      paused: 'Paused',
+      sent: 'Emailed',
+      failed: 'Incomplete',
+    },
+    explanations: {
+      queued: 'Sending starts in a moment. You can leave this screen.',
+      sending: 'Sending continues after you leave this screen.',
+      paused: 'The mail server is unreachable or has reached its limit. Sending resumes by itself.',
+      sent: 'The mail server accepted the email for every valid address.',
+      failed: 'The mail server refused some email. Ask campus IT to check it, then retry.',
+    },
+    sentCount: 'Sent',
+    pendingCount: 'Waiting',
+    failedCount: 'Failed',
+    rejected_one: '{{formattedCount}} address was rejected. Correct it under Members, then retry.',
+    rejected_other:
+      '{{formattedCount}} addresses were rejected. Correct them under Members, then retry.',
+    retry: 'Retry unsent email',
+    retried: 'Sending again',
+  },
+};
 
-const id: typeof en = {};
+const id: typeof en = {
+  title: 'Pengumuman',
+  detailTitle: 'Pengumuman',
+  campus: 'Kampus',
+  unread: 'Belum dibaca',
+  edited: 'Diubah: {{time}}',
+  markAllRead: 'Tandai semua sudah dibaca',
+  allMarkedRead: 'Semua ditandai sudah dibaca',
+  emptyTitle: 'Belum ada pengumuman',
+  emptyMessages: {
+    all: 'Kabar dari kampus, mata kuliah, dan grup Anda muncul di sini.',
+    campus: 'Kabar dari administrasi kampus muncul di sini.',
+    section: 'Kabar tentang mata kuliah ini muncul di sini.',
+    group: 'Buat pengumuman untuk mengabari semua anggota grup.',
+  },
+  noUnreadTitle: 'Semua sudah dibaca',
+  noUnreadMessage: 'Tidak ada pengumuman yang terlewat.',
+  newTitle: 'Pengumuman baru',
+  editTitle: 'Ubah pengumuman',
+  titleLabel: 'Judul',
+  bodyLabel: 'Isi pengumuman',
+  audiences: {
+    campus: 'Seluruh sivitas kampus akan melihat pengumuman ini.',
+    section: 'Semua peserta kelas akan melihat pengumuman ini.',
+    group: 'Semua anggota grup akan melihat pengumuman ini.',
+  },
+  sendEmail: 'Kirim juga lewat email',
+  sendEmailHint: 'Setiap anggota aktif menerima satu email. Email terkirim tidak dapat ditarik.',
+  editEmailNotice: 'Email yang sudah terkirim tetap memuat teks lama dan tidak dikirim ulang.',
+  post: 'Terbitkan pengumuman',
+  posted: 'Pengumuman diterbitkan',
+  withdraw: 'Tarik pengumuman',
+  withdrawTitle: 'Tarik pengumuman ini?',
+  withdrawMessage:
+    'Pengumuman tidak lagi terlihat oleh siapa pun. Tindakan ini tidak dapat dibatalkan.',
+  withdrawEmailMessage:
+    'Pengumuman tidak lagi terlihat, dan email yang belum terkirim dihentikan. Tindakan ini tidak dapat dibatalkan.',
+  withdrawn: 'Pengumuman ditarik',
+  openScope: { section: 'Buka mata kuliah', group: 'Buka grup' },
+  email: {
+    title: 'Pengiriman email',
+    statuses: {
+      queued: 'Dalam antrean',
+      sending: 'Mengirim',
+      paused: 'Tertunda',
+      sent: 'Selesai',
+      failed: 'Belum tuntas',
+    },
+    explanations: {
+      queued: 'Pengiriman segera dimulai. Anda boleh meninggalkan halaman ini.',
+      sending: 'Pengiriman tetap berjalan setelah Anda meninggalkan halaman ini.',
+      paused:
+        'Server email tidak terjangkau atau mencapai batas kirim. Pengiriman dilanjutkan otomatis.',
+      sent: 'Server email menerima kiriman untuk semua alamat yang valid.',
+      failed:
+        'Server email menolak sebagian kiriman. Minta tim TI kampus memeriksanya, lalu kirim ulang.',
+    },
+    sentCount: 'Terkirim',
+    pendingCount: 'Menunggu',
+    failedCount: 'Gagal',
+    rejected_one: '{{formattedCount}} alamat ditolak. Perbaiki di menu Anggota, lalu kirim ulang.',
+    rejected_other:
+      '{{formattedCount}} alamat ditolak. Perbaiki di menu Anggota, lalu kirim ulang.',
+    retry: 'Kirim ulang sisanya',
+    retried: 'Mengirim ulang',
+  },
+};
 
 export const announcements = { en, id };

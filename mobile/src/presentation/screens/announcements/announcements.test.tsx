@@ -1,0 +1,190 @@
+import {
+  insertNotification,
+  postAnnouncement,
+} from '@sivitas/server/testing/announcementFactories';
+import {
+  insertActivity,
+  insertMember,
+  insertTaughtSection,
+} from '@sivitas/server/testing/factories';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { fillField, pressButton, pressControl } from '@testing/interactions';
+import {
+  createTestCampus,
+  renderApp,
+  restartApp,
+  setOnline,
+  waitUntilStored,
+} from '@testing/renderApp';
+
+async function createMembers() {
+  const campus = await createTestCampus();
+  return {
+    campus,
+    admin: await insertMember(campus, { role: 'admin' }),
+    ...(await insertTaughtSection(campus)),
+  };
+}
+
+async function fillAnnouncement() {
+  await pressButton('New announcement');
+  await fillField('Title', 'Libur nasional');
+  await fillField('Message', 'Kuliah ditiadakan.');
+}
+
+async function findUnreadMark(title) {
+  return within(await screen.findByRole('button', { name: title })).queryByLabelText('Unread');
+}
+
+describe('announcements', () => {
+  it('acceptance check 10: a campus announcement with email is unread for members and emailed', async () => {
+    const { admin, lecturer, student } = await createMembers();
+    await renderApp({ member: admin, link: 'announcements' });
+    await fillAnnouncement();
+    await fireEvent(
+      screen.getByRole('switch', { name: /Also send by email/ }),
+      'valueChange',
+      true,
+    );
+
+    await pressButton('Post announcement');
+
+    expect(await screen.findByText('Emailed', {}, { timeout: 30_000 })).toBeOnTheScreen();
+    for (const member of [lecturer, student]) {
+      const { body } = await member.api.get('/announcements');
+      expect(body.items).toMatchObject([{ title: 'Libur nasional', readAt: null, emailed: true }]);
+    }
+  });
+
+  it('removes the unread mark of an opened announcement', async () => {
+    const { admin, student } = await createMembers();
+    await postAnnouncement(admin);
+    await renderApp({ member: student, link: 'announcements' });
+    expect(await findUnreadMark(/Jadwal UTS/)).toBeOnTheScreen();
+
+    await pressButton(/Jadwal UTS/);
+    await screen.findByTestId('screen-AnnouncementDetail');
+    await pressButton('Back');
+
+    await waitFor(async () => expect(await findUnreadMark(/Jadwal UTS/)).toBeNull());
+  });
+
+  it('empties the unread filter after marking all as read', async () => {
+    const { admin, student } = await createMembers();
+    await postAnnouncement(admin);
+    await renderApp({ member: student, link: 'announcements' });
+    await pressControl('radio', 'Unread');
+
+    await pressButton('Mark all as read');
+
+    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+  });
+
+  it('opens an announcement from the cached feed after an offline restart', async () => {
+    const { admin, student } = await createMembers();
+    const { body } = await postAnnouncement(admin);
+    const device = await renderApp({ member: student, link: 'announcements' });
+    await screen.findByText(body);
+    await waitUntilStored(device, 'pageParams');
+    await setOnline(device, false);
+    await restartApp(device, { link: 'announcements' });
+
+    await pressButton(/Jadwal UTS/);
+
+    const detail = await screen.findByTestId('screen-AnnouncementDetail');
+    expect(within(detail).getByText(body)).toBeOnTheScreen();
+  });
+
+  it("posts to a section from the course's tab", async () => {
+    const { lecturer, section } = await createMembers();
+    await renderApp({ member: lecturer, link: `courses/${section.id}?tab=announcements` });
+    await fillAnnouncement();
+
+    await pressButton('Post announcement');
+
+    expect(
+      await screen.findByRole('button', { name: /Basis Data A.*Open course/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows a correction as edited', async () => {
+    const { admin } = await createMembers();
+    const { id } = await postAnnouncement(admin);
+    await renderApp({ member: admin, link: `announcements/${id}` });
+    await pressButton('More options');
+    await pressButton(/Edit announcement/);
+    await fillField('Message', 'Ujian dimulai Selasa.');
+
+    await pressButton('Save changes');
+
+    expect(await screen.findByText(/^Edited: /)).toBeOnTheScreen();
+    expect(screen.getByText('Ujian dimulai Selasa.')).toBeOnTheScreen();
+  });
+
+  it('removes a withdrawn announcement from the feed', async () => {
+    const { admin } = await createMembers();
+    await postAnnouncement(admin);
+    await renderApp({ member: admin, link: 'announcements' });
+    await pressButton(/Jadwal UTS/);
+    await pressButton('More options');
+    await pressButton(/Withdraw announcement/);
+
+    await pressButton('Withdraw announcement');
+
+    expect(await screen.findByText('No announcements yet')).toBeOnTheScreen();
+  });
+
+  it('denies the campus form to a student who follows its link', async () => {
+    const { student } = await createMembers();
+
+    await renderApp({ member: student, link: 'announcements/campus/form' });
+
+    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+  });
+});
+
+describe('notifications', () => {
+  it('shows the previous value of only the changed field', async () => {
+    const { campus, student } = await createMembers();
+    const { id, title, startAt, endAt } = await insertActivity(campus);
+    await insertNotification(student, {
+      type: 'activity_changed',
+      activityId: id,
+      activityTitle: title,
+      before: { startAt, endAt, place: 'Aula Timur' },
+      after: { startAt, endAt, place: 'Aula Barat' },
+    });
+
+    await renderApp({ member: student, link: 'notifications' });
+
+    expect(await screen.findByText(/^Was: /)).toHaveTextContent('Was: Aula Timur');
+    expect(screen.getByText('Aula Barat')).toBeOnTheScreen();
+  });
+
+  it("opens the course's Grades tab from published grades", async () => {
+    const { student, section } = await createMembers();
+    await insertNotification(student, {
+      type: 'grades_published',
+      sectionId: section.id,
+      courseTitle: 'Basis Data',
+    });
+    await renderApp({ member: student, link: 'notifications' });
+
+    await pressButton(/Grades published/);
+
+    expect(await screen.findByRole('tab', { name: 'Grades', selected: true })).toBeOnTheScreen();
+  });
+
+  it('marks a pressed notification read', async () => {
+    const { student } = await createMembers();
+    await insertNotification(student);
+    await renderApp({ member: student, link: 'notifications' });
+
+    await pressButton(/Activity cancelled/);
+
+    await waitFor(async () => {
+      const { body } = await student.api.get('/notifications');
+      expect(body.items).toMatchObject([{ readAt: expect.any(String) }]);
+    });
+  });
+});
