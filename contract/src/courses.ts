@@ -18,7 +18,11 @@ export type CourseInput = z.infer<typeof courseInputSchema>;
 export const courseUpdateSchema = courseInputSchema.partial();
 export type CourseUpdate = z.infer<typeof courseUpdateSchema>;
 
-export const courseSchema = courseInputSchema.extend({ id: idSchema });
+export const courseSchema = courseInputSchema.extend({
+  id: idSchema,
+  /** The number of the course's sections in the active term. */
+  activeSectionCount: z.int(),
+});
 export type Course = z.infer<typeof courseSchema>;
 
 export const courseListQuerySchema = pageQuerySchema.extend({ query: searchQuerySchema });

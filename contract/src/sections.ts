@@ -52,6 +52,14 @@ export function findLecturerRefusal(
   return member.active ? undefined : 'inactive_member';
 }
 
+/** A lecturer who has since become a student no longer manages their archived sections. */
+export function canManageSection(
+  member: Pick<MemberSummary, 'id' | 'role'>,
+  lecturerId: string,
+): boolean {
+  return member.role === 'admin' || (member.role === 'lecturer' && member.id === lecturerId);
+}
+
 const meetingsSchema = z
   .array(meetingSchema)
   .max(MAX_MEETING_COUNT, { abort: true })
@@ -100,9 +108,14 @@ export const sectionSchema = z.object({
 });
 export type Section = z.infer<typeof sectionSchema>;
 
-export const sectionDetailSchema = sectionSchema.extend({
+/** A section in a list that spans terms. */
+export const courseSectionSchema = sectionSchema.extend({
   termName: z.string(),
   termStartDate: dateSchema,
+});
+export type CourseSection = z.infer<typeof courseSectionSchema>;
+
+export const sectionDetailSchema = courseSectionSchema.extend({
   termEndDate: dateSchema,
   isArchived: z.boolean(),
   /** Whether the caller teaches the section or is an admin. */
@@ -115,8 +128,7 @@ export const sectionListQuerySchema = pageQuerySchema.extend({
   termId: idSchema.optional(),
   /** `own`, the default, lists the sections that the caller attends or teaches. `all` is for admins. */
   scope: z.enum(['own', 'all']).optional(),
-  /** These two narrow the scope `all`. `query` searches the course, section name and lecturer. */
-  courseId: idSchema.optional(),
+  /** With the scope `all`, searches the course, the section's name and the lecturer. */
   query: searchQuerySchema,
 });
 export type SectionListQuery = z.infer<typeof sectionListQuerySchema>;

@@ -30,3 +30,45 @@ export async function selectActiveEnrollments(
   );
   return createPage(rows, limit, ({ student }) => [student.fullName, student.id]);
 }
+
+export function findEnrollment(
+  { database, institutionId }: InstitutionContext,
+  enrollmentId: string,
+): Promise<EnrollmentRow | undefined> {
+  return database.queryFirstRow(
+    `SELECT ${ENROLLMENT_COLUMNS} FROM enrollments enrollment ${STUDENT_JOIN}
+     WHERE enrollment.institution_id = $1 AND enrollment.id = $2`,
+    [institutionId, enrollmentId],
+  );
+}
+
+export function findStudentEnrollment(
+  { database, institutionId }: InstitutionContext,
+  { sectionId, studentId }: Pick<Enrollment, 'sectionId' | 'studentId'>,
+): Promise<EnrollmentRow | undefined> {
+  return database.queryFirstRow(
+    `SELECT ${ENROLLMENT_COLUMNS} FROM enrollments enrollment ${STUDENT_JOIN}
+     WHERE enrollment.institution_id = $1 AND enrollment.section_id = $2 AND enrollment.student_id = $3`,
+    [institutionId, sectionId, studentId],
+  );
+}
+
+/** Also adjusts the section's enrollment_count, so `status` must differ from the stored one. */
+export function upsertEnrollment(
+  { database, institutionId, now }: InstitutionContext,
+  { sectionId, studentId, status }: Pick<Enrollment, 'sectionId' | 'studentId' | 'status'>,
+): Promise<EnrollmentRow> {
+  return database.queryOneRow(
+    `WITH enrollment AS (
+       INSERT INTO enrollments (institution_id, section_id, student_id, status, created_at)
+       VALUES ($1, $2, $3, $4, $5)
+       ON CONFLICT (institution_id, section_id, student_id) DO UPDATE SET status = $4
+       RETURNING *
+     ), counted_section AS (
+       UPDATE sections SET enrollment_count = enrollment_count + $6
+       WHERE institution_id = $1 AND id = $2
+     )
+     SELECT ${ENROLLMENT_COLUMNS} FROM enrollment ${STUDENT_JOIN}`,
+    [institutionId, sectionId, studentId, status, now, status === 'active' ? 1 : -1],
+  );
+}

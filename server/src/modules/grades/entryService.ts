@@ -1,8 +1,7 @@
-import type { GradeEntry } from '@sivitas/contract';
+import { canManageSection, type GradeEntry } from '@sivitas/contract';
 import { runInTransaction, type MemberContext } from '../../context';
 import { AppError, createFieldError } from '../../errors';
 import { recordAudit, type AuditedChange } from '../audit/recording';
-import { canManageSection } from '../sections/access';
 import {
   lockComponentSections,
   selectResolvedEntries,

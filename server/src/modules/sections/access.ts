@@ -1,15 +1,11 @@
-import type { Actor, MemberContext } from '../../context';
+import { canManageSection } from '@sivitas/contract';
+import type { MemberContext } from '../../context';
 import { AppError, requireFound } from '../../errors';
 import { findSectionRelation, type SectionRelation } from './accessRepository';
 
 export interface SectionAccess extends SectionRelation {
   /** Whether the actor teaches the section or is an admin. */
   canManage: boolean;
-}
-
-export function canManageSection(actor: Actor, lecturerId: string): boolean {
-  const isLecturer = actor.id === lecturerId && actor.role !== 'student';
-  return actor.role === 'admin' || isLecturer;
 }
 
 /** Admits the section's actively enrolled students, its lecturer and admins. */

@@ -1,9 +1,13 @@
 import {
   createOptionalTextSchema,
+  dateSchema,
   idSchema,
+  type CourseSection,
   type Page,
+  type PageQuery,
   type Section,
   type SectionDetail,
+  type SectionDueCount,
   type SectionListQuery,
 } from '@sivitas/contract';
 import { z } from 'zod';
@@ -26,14 +30,18 @@ const SECTION_TABLES = `sections section
   JOIN courses course ON course.institution_id = $1 AND course.id = section.course_id
   JOIN members lecturer ON lecturer.institution_id = $1 AND lecturer.id = section.lecturer_id`;
 
-/** The term $2, or the active term when $2 is NULL. */
-const LISTED_TERM_ID = `coalesce($2, (SELECT id FROM terms WHERE institution_id = $1 AND is_active))`;
+const TERM_COLUMNS = `term.name AS "termName", term.start_date AS "termStartDate"`;
+const TERM_JOIN = 'JOIN terms term ON term.institution_id = $1 AND term.id = section.term_id';
 
-const sortKeySchema = z.tuple([
-  createOptionalTextSchema(200),
-  createOptionalTextSchema(30),
-  idSchema,
-]);
+/** For a query whose first parameter is the institution. */
+export const ACTIVE_TERM_ID = '(SELECT id FROM terms WHERE institution_id = $1 AND is_active)';
+/** The term $2, or the active term when $2 is NULL. */
+const LISTED_TERM_ID = `coalesce($2, ${ACTIVE_TERM_ID})`;
+
+const textKeySchema = createOptionalTextSchema(200);
+const sortKeySchema = z.tuple([textKeySchema, textKeySchema, idSchema]);
+const courseSectionSortKeySchema = z.tuple([dateSchema, textKeySchema, idSchema]);
+const dueCountSortKeySchema = z.tuple([idSchema]);
 
 function decodeSortKey(cursor: string | undefined): z.infer<typeof sortKeySchema> {
   return decodeCursor(cursor, sortKeySchema) ?? ['', '', MIN_UUID];
@@ -66,20 +74,36 @@ export async function selectOwnSections(
 
 export async function selectTermSections(
   { database, institutionId }: InstitutionContext,
-  { termId, courseId, query, cursor, limit }: SectionListQuery,
+  { termId, query, cursor, limit }: SectionListQuery,
 ): Promise<Page<Section>> {
   const rows = await database.queryUnprepared<Section>(
     `SELECT ${SECTION_COLUMNS} FROM ${SECTION_TABLES}
      WHERE section.institution_id = $1 AND section.term_id = ${LISTED_TERM_ID}
-       AND ($3::uuid IS NULL OR section.course_id = $3)
-       AND ($4::text IS NULL OR matches_search(
-         course.search_text || normalize_search_text(section.name) || lecturer.sort_name, $4))
-       AND (course.title, section.name, section.id) > ($5, $6, $7)
+       AND ($3::text IS NULL OR matches_search(
+         course.search_text || normalize_search_text(section.name) || lecturer.sort_name, $3))
+       AND (course.title, section.name, section.id) > ($4, $5, $6)
      ORDER BY course.title, section.name, section.id
-     LIMIT $8`,
-    [institutionId, termId, courseId, query || null, ...decodeSortKey(cursor), limit + 1],
+     LIMIT $7`,
+    [institutionId, termId, query || null, ...decodeSortKey(cursor), limit + 1],
   );
   return createPage(rows, limit, getSortKey);
+}
+
+export async function selectCourseSections(
+  { database, institutionId }: InstitutionContext,
+  courseId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<CourseSection>> {
+  const sortKey = decodeCursor(cursor, courseSectionSortKeySchema) ?? ['infinity', '', MIN_UUID];
+  const rows = await database.queryRows<CourseSection>(
+    `SELECT ${SECTION_COLUMNS}, ${TERM_COLUMNS} FROM ${SECTION_TABLES} ${TERM_JOIN}
+     WHERE section.institution_id = $1 AND section.course_id = $2
+       AND (term.start_date < $3 OR (term.start_date = $3 AND (section.name, section.id) > ($4, $5)))
+     ORDER BY term.start_date DESC, section.name, section.id
+     LIMIT $6`,
+    [institutionId, courseId, ...sortKey, limit + 1],
+  );
+  return createPage(rows, limit, section => [section.termStartDate, section.name, section.id]);
 }
 
 export function findSectionDetail(
@@ -87,11 +111,34 @@ export function findSectionDetail(
   sectionId: string,
 ): Promise<SectionDetailRow | undefined> {
   return database.queryFirstRow(
-    `SELECT ${SECTION_COLUMNS}, term.name AS "termName", term.start_date AS "termStartDate",
-       term.end_date AS "termEndDate", term.is_active AS "isTermActive", ${IS_ENROLLED_COLUMN}
-     FROM ${SECTION_TABLES}
-     JOIN terms term ON term.institution_id = $1 AND term.id = section.term_id
+    `SELECT ${SECTION_COLUMNS}, ${TERM_COLUMNS}, term.end_date AS "termEndDate",
+       term.is_active AS "isTermActive", ${IS_ENROLLED_COLUMN}
+     FROM ${SECTION_TABLES} ${TERM_JOIN}
      WHERE section.institution_id = $1 AND section.id = $2`,
     [institutionId, sectionId, actor.id],
   );
+}
+
+/** Omits the sections in which the actor has nothing due. */
+export async function selectDueCounts(
+  { database, institutionId, actor, now }: MemberContext,
+  { cursor, limit }: PageQuery,
+): Promise<Page<SectionDueCount>> {
+  const [afterId] = decodeCursor(cursor, dueCountSortKeySchema) ?? [MIN_UUID];
+  const rows = await database.queryRows<SectionDueCount>(
+    `SELECT section_id AS "sectionId", count(*) AS "dueCount", min(due_at) AS "nextDueAt"
+     FROM enrollments enrollment
+     JOIN assignments assignment USING (institution_id, section_id)
+     WHERE institution_id = $1 AND enrollment.student_id = $2 AND enrollment.status = 'active'
+       AND enrollment.term_id = ${ACTIVE_TERM_ID} AND due_at >= $3 AND section_id > $4
+       AND NOT EXISTS (
+         SELECT FROM submissions
+         WHERE institution_id = $1 AND assignment_id = assignment.id AND student_id = $2
+       )
+     GROUP BY section_id
+     ORDER BY section_id
+     LIMIT $5`,
+    [institutionId, actor.id, now, afterId, limit + 1],
+  );
+  return createPage(rows, limit, row => [row.sectionId]);
 }

@@ -1,0 +1,8 @@
+import { insertMember } from './factories';
+import { createTestServer } from './testServer';
+
+/** A test server whose institution has one admin. */
+export async function createAdminSession() {
+  const server = await createTestServer();
+  return { ...server, admin: await insertMember(server.campus, { role: 'admin' }) };
+}
