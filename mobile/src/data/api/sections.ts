@@ -1,4 +1,11 @@
-import type { Section, SectionDetail } from '@sivitas/contract';
+import type {
+  Page,
+  Section,
+  SectionDetail,
+  SectionDueCount,
+  SectionListQuery,
+  SectionUpdate,
+} from '@sivitas/contract';
 import type { HttpClient } from '../http/httpClient';
 import { fetchAllPages } from '../http/pagination';
 
@@ -8,4 +15,30 @@ export function listOwnSections(http: HttpClient, termId: string): Promise<Secti
 
 export function getSection(http: HttpClient, sectionId: string): Promise<SectionDetail> {
   return http.get(`/sections/${sectionId}`);
+}
+
+export function listTermSections(
+  http: HttpClient,
+  query: Partial<SectionListQuery>,
+): Promise<Page<Section>> {
+  return http.get('/sections', { ...query, scope: 'all' });
+}
+
+export function listDueCounts(http: HttpClient): Promise<SectionDueCount[]> {
+  return fetchAllPages(pageRequest => http.get('/me/due-counts', pageRequest));
+}
+
+/** Creates the section when `sectionId` is undefined. */
+export function saveSection(
+  http: HttpClient,
+  { sectionId, input }: { sectionId?: string; input: SectionUpdate },
+): Promise<SectionDetail> {
+  return sectionId ? http.patch(`/sections/${sectionId}`, input) : http.post('/sections', input);
+}
+
+export function deleteSection(
+  http: HttpClient,
+  { sectionId, confirm }: { sectionId: string; confirm: boolean },
+): Promise<void> {
+  return http.delete(`/sections/${sectionId}`, { confirm });
 }

@@ -3,23 +3,28 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
 import { COURSE_TABS, type CourseTab } from '@core/routes/courses';
+import { useSession } from '@hooks/auth/useSession';
 import { useSectionQuery } from '@hooks/courses/sectionQueries';
+import { useAppNavigation } from '@hooks/useAppNavigation';
 import {
   Column,
+  IconButton,
   QueryFallbackScreen,
   Screen,
   TabStrip,
   TintedHeader,
 } from '@presentation/components';
 import { spacing, useCourseHue, useTheme } from '@presentation/theme';
-import { joinDetails } from '@shared/formatter';
 import { AnnouncementsTab } from '../announcements/AnnouncementsTab';
 import { AssignmentsTab } from '../assignments/AssignmentsTab';
 import { AttendancePrefetch } from '../attendance/AttendancePrefetch';
 import { AttendanceTab } from '../attendance/AttendanceTab';
+import { useSectionMenu } from '../catalog/useSectionMenu';
 import { DiscussionTab } from '../discussions/DiscussionTab';
 import { GradesTab } from '../grades/GradesTab';
 import { MaterialsTab } from '../materials/MaterialsTab';
+import { OverviewTab } from './OverviewTab';
+import { describeSection, getSectionTitle } from './sectionLabels';
 
 interface TabContentProps {
   section: SectionDetail;
@@ -29,18 +34,14 @@ interface TabContentProps {
 function TabContent({ section, tab }: TabContentProps): ReactNode {
   switch (tab) {
     case 'overview':
-      return null;
+      return <OverviewTab section={section} />;
     case 'materials':
       return <MaterialsTab section={section} />;
     case 'announcements':
       return <AnnouncementsTab scope="section" scopeId={section.id} canPost={section.canManage} />;
     case 'discussion':
       return (
-        <DiscussionTab
-          scope="section"
-          scopeId={section.id}
-          scopeName={`${section.courseTitle} ${section.name}`}
-        />
+        <DiscussionTab scope="section" scopeId={section.id} scopeName={getSectionTitle(section)} />
       );
     case 'assignments':
       return <AssignmentsTab section={section} />;
@@ -58,19 +59,26 @@ function CourseDetail({
 }: TabContentProps & { onSelectTab(tab: CourseTab): void }): ReactNode {
   const { t } = useTranslation();
   const hue = useCourseHue(section.courseId);
+  const isAdmin = useSession().member.role === 'admin';
+  const showSectionMenu = useSectionMenu(useAppNavigation().goBack);
   return (
     <Screen
       headerColor={useTheme().hues[hue].container}
       header={
         <TintedHeader
           hue={hue}
-          overline={joinDetails(
-            section.courseCode,
-            t('courses.className', { name: section.name }),
-            t('courses.credits', { credits: section.credits }),
-          )}
+          overline={describeSection(t, section)}
           title={section.courseTitle}
           subtitle={section.lecturerName}
+          actions={
+            isAdmin && (
+              <IconButton
+                icon="dots-horizontal"
+                label={t('common.actions.more')}
+                onPress={() => showSectionMenu(section)}
+              />
+            )
+          }
         >
           <TabStrip
             hue={hue}

@@ -1,8 +1,99 @@
+import type { Section } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, TabHeader } from '@presentation/components';
+import { useSession } from '@hooks/auth/useSession';
+import { useDueCountsQuery } from '@hooks/courses/sectionQueries';
+import { useOwnSectionsQuery } from '@hooks/courses/useOwnSectionsQuery';
+import { useTermSelection } from '@hooks/courses/useTermSelection';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useNow } from '@hooks/useNow';
+import { IconButton, QueryList, Row, Screen, TabHeader, Text } from '@presentation/components';
+import { joinDetails } from '@shared/formatter';
+import { CourseCard } from './CourseCard';
+import { TermPicker } from './TermPicker';
+
+function CourseTotals({ sections = [] }: { sections: Section[] | undefined }): ReactNode {
+  const { t } = useTranslation();
+  if (sections.length === 0) return null;
+  const credits = sections.reduce((sum, section) => sum + section.credits, 0);
+  return (
+    <Text fill variant="secondary" align="right">
+      {joinDetails(
+        t('courses.courseCount', { count: sections.length }),
+        t('courses.credits', { credits }),
+      )}
+    </Text>
+  );
+}
 
 export function CoursesScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Courses')} />}>{null}</Screen>;
+  const navigation = useAppNavigation();
+  const isStudent = useSession().member.role === 'student';
+  const now = useNow();
+  const termSelection = useTermSelection();
+  const { termsQuery, term, selectTerm } = termSelection;
+  const sectionsQuery = useOwnSectionsQuery(term);
+  const dueCounts = useDueCountsQuery().data;
+  const hasNoTerm = termsQuery.data !== undefined && !term;
+  const previousTerm = term && termsQuery.data?.find(({ startDate }) => startDate < term.startDate);
+
+  return (
+    <Screen
+      header={
+        <TabHeader
+          title={t('common.tabs.Courses')}
+          actions={
+            <>
+              {isStudent && (
+                <IconButton
+                  icon="chart-line"
+                  label={t('courses.transcript')}
+                  onPress={() => navigation.navigate('Transcript')}
+                />
+              )}
+              <IconButton
+                icon="calendar-month-outline"
+                label={t('courses.timetable.title')}
+                onPress={() => navigation.navigate('Timetable')}
+              />
+            </>
+          }
+        >
+          {term && (
+            <Row gap="sm">
+              <TermPicker {...termSelection} />
+              <CourseTotals sections={sectionsQuery.data} />
+            </Row>
+          )}
+        </TabHeader>
+      }
+    >
+      <QueryList
+        query={term ? sectionsQuery : termsQuery}
+        items={hasNoTerm ? [] : sectionsQuery.data}
+        layout="cards"
+        getKey={section => section.id}
+        renderItem={section =>
+          term && (
+            <CourseCard
+              section={section}
+              term={term}
+              due={dueCounts?.find(due => due.sectionId === section.id)}
+              now={now}
+            />
+          )
+        }
+        empty={{
+          icon: 'book-open-page-variant-outline',
+          title: t('courses.emptyTitle'),
+          message: t(isStudent ? 'courses.emptyForStudent' : 'courses.emptyForLecturer'),
+          action: previousTerm && {
+            label: t('courses.seePastTerms'),
+            onPress: () => selectTerm(previousTerm.id),
+          },
+        }}
+      />
+    </Screen>
+  );
 }

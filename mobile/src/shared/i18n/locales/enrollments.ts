@@ -1,5 +1,62 @@
-const en = {};
+const en = {
+  title: 'Enrollments',
+  chooseSection: 'Choose a section',
+  sectionSearch: 'Course, code or lecturer',
+  noSectionsTitle: 'No sections this term',
+  noSectionsMessage: 'Create a section of a course first, then enroll its students here.',
+  openCatalog: 'Open the course catalog',
+  roster: 'Roster',
+  rosterSearch: 'Name or member number',
+  manage: 'Manage',
+  seats: '{{enrollmentCount, number}} of {{capacity, number}} seats taken',
+  full: 'Full',
+  studentCount_one: '{{count, number}} student',
+  studentCount_other: '{{count, number}} students',
+  emptyRosterTitle: 'No students yet',
+  emptyRosterForAdmin: 'Add students by name or member number.',
+  emptyRosterForLecturer: 'Students appear here once campus administration enrolls them.',
+  addStudents: 'Add students',
+  enrolled: 'Enrolled',
+  conflictTitle: 'Schedule conflict',
+  conflictMessage: '{{name}} already has a class at the same time.',
+  enrollAnyway: 'Enroll anyway',
+  remove: 'Remove from section',
+  removeNamed: 'Remove {{name}}',
+  removeTitle: 'Remove {{name}}?',
+  removeMessage:
+    'They lose access to this section. Their attendance and scores come back if you enroll them again.',
+  removed: 'Student removed',
+};
 
-const id: typeof en = {};
+const id: typeof en = {
+  title: 'Peserta kelas',
+  chooseSection: 'Pilih kelas',
+  sectionSearch: 'Mata kuliah, kode, atau dosen',
+  noSectionsTitle: 'Belum ada kelas semester ini',
+  noSectionsMessage:
+    'Buat kelas untuk sebuah mata kuliah dahulu, lalu daftarkan pesertanya di sini.',
+  openCatalog: 'Buka katalog mata kuliah',
+  roster: 'Peserta kelas',
+  rosterSearch: 'Nama atau NIM',
+  manage: 'Kelola',
+  seats: '{{enrollmentCount, number}} dari {{capacity, number}} kursi terisi',
+  full: 'Penuh',
+  studentCount_one: '{{count, number}} mahasiswa',
+  studentCount_other: '{{count, number}} mahasiswa',
+  emptyRosterTitle: 'Belum ada peserta',
+  emptyRosterForAdmin: 'Tambahkan mahasiswa dengan mencari nama atau NIM.',
+  emptyRosterForLecturer: 'Mahasiswa muncul di sini setelah didaftarkan administrasi kampus.',
+  addStudents: 'Tambah mahasiswa',
+  enrolled: 'Terdaftar',
+  conflictTitle: 'Jadwal bentrok',
+  conflictMessage: '{{name}} sudah memiliki kuliah pada waktu yang sama.',
+  enrollAnyway: 'Tetap daftarkan',
+  remove: 'Keluarkan dari kelas',
+  removeNamed: 'Keluarkan {{name}}',
+  removeTitle: 'Keluarkan {{name}}?',
+  removeMessage:
+    'Aksesnya ke kelas ini dicabut. Presensi dan nilainya kembali jika ia didaftarkan lagi.',
+  removed: 'Mahasiswa dikeluarkan dari kelas',
+};
 
 export const enrollments = { en, id };

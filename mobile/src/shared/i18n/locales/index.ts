@@ -5,6 +5,7 @@ export { assignments } from './assignments';
 export { attendance } from './attendance';
 export { audit } from './audit';
 export { auth } from './auth';
+export { catalog } from './catalog';
 export { checkIns } from './checkIns';
 export { common } from './common';
 export { courses } from './courses';

@@ -1,0 +1,59 @@
+import {
+  getWeekday,
+  MINUTE_MS,
+  toMinuteOfDay,
+  type CampusTime,
+  type Meeting,
+  type Term,
+} from '@sivitas/contract';
+
+const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
+
+/** `Struktur Data` gives `SD`, `Kalkulus II` gives `K2`, and `Statistika` gives `ST`. */
+export function getCourseInitials(title: string): string {
+  const [firstWord = title, ...otherWords] = title.toUpperCase().match(/[^\s()&:,.-]+/g) ?? [];
+  const [firstLetter = '', secondLetter = ''] = Array.from(firstWord);
+  const lastWord = otherWords.at(-1);
+  if (!lastWord) return firstLetter + secondLetter;
+  const level = ROMAN_NUMERALS.indexOf(lastWord) + 1;
+  return `${firstLetter}${level || Array.from(lastWord)[0]}`;
+}
+
+export function sortMeetings<Item extends Meeting>(meetings: Item[]): Item[] {
+  return [...meetings].sort(
+    (first, second) => first.weekday - second.weekday || first.start.localeCompare(second.start),
+  );
+}
+
+export function isMeetingHeldOn(
+  meeting: Meeting,
+  term: Pick<Term, 'startDate' | 'endDate'>,
+  date: string,
+): boolean {
+  return meeting.weekday === getWeekday(date) && term.startDate <= date && date <= term.endDate;
+}
+
+export function isMeetingInProgress(
+  meeting: Meeting,
+  term: Pick<Term, 'startDate' | 'endDate'>,
+  { date, time }: CampusTime,
+): boolean {
+  return isMeetingHeldOn(meeting, term, date) && meeting.start <= time && time < meeting.end;
+}
+
+/** The end time that keeps the meeting's duration when it starts at `newStart`, within the day. */
+export function shiftMeetingEnd(
+  { start, end }: Pick<Meeting, 'start' | 'end'>,
+  newStart: string,
+): string {
+  const duration = Math.max(0, toMinuteOfDay(end) - toMinuteOfDay(start));
+  const endMinute = Math.min(toMinuteOfDay(newStart) + duration, toMinuteOfDay('23:59'));
+  return new Date(endMinute * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** A further meeting usually repeats the last one's time and room on another day. */
+export function suggestNextMeeting(meetings: Meeting[]): Meeting {
+  const lastMeeting = meetings.at(-1);
+  if (!lastMeeting) return { weekday: 1, start: '08:00', end: '09:40', room: '' };
+  return { ...lastMeeting, weekday: (lastMeeting.weekday % 7) + 1 };
+}

@@ -1,0 +1,34 @@
+import type { Course, CourseInput, CourseListQuery, CourseSection, Page } from '@sivitas/contract';
+import type { HttpClient } from '../http/httpClient';
+import type { PageRequest } from '../http/pagination';
+
+export function listCourses(
+  http: HttpClient,
+  query: Partial<CourseListQuery>,
+): Promise<Page<Course>> {
+  return http.get('/courses', query);
+}
+
+export function getCourse(http: HttpClient, courseId: string): Promise<Course> {
+  return http.get(`/courses/${courseId}`);
+}
+
+export function listCourseSections(
+  http: HttpClient,
+  courseId: string,
+  pageRequest: PageRequest,
+): Promise<Page<CourseSection>> {
+  return http.get(`/courses/${courseId}/sections`, pageRequest);
+}
+
+/** Creates the course when `courseId` is undefined. */
+export function saveCourse(
+  http: HttpClient,
+  { courseId, input }: { courseId?: string; input: CourseInput },
+): Promise<Course> {
+  return courseId ? http.patch(`/courses/${courseId}`, input) : http.post('/courses', input);
+}
+
+export function deleteCourse(http: HttpClient, courseId: string): Promise<void> {
+  return http.delete(`/courses/${courseId}`);
+}

@@ -1,0 +1,44 @@
+import type { Meeting, Section } from '@sivitas/contract';
+import type { TFunction } from 'i18next';
+import { sortMeetings } from '@core/courses';
+import { joinDetails, type Formatter } from '@shared/formatter';
+
+/** `Basis Data B` */
+export function getSectionTitle({ courseTitle, name }: Section): string {
+  return `${courseTitle} ${name}`;
+}
+
+/** `IF2140 · Class B · 4 SKS` */
+export function describeSection(t: TFunction, { courseCode, name, credits }: Section): string {
+  return joinDetails(
+    courseCode,
+    t('courses.className', { name }),
+    t('courses.credits', { credits }),
+  );
+}
+
+/** `38 of 42 seats taken` */
+export function describeSeats(t: TFunction, { enrollmentCount, capacity }: Section): string {
+  return t('enrollments.seats', { enrollmentCount, capacity });
+}
+
+/** `Tue 13.00, Thu 08.00` */
+export function summarizeMeetings(
+  { formatWeekday, formatTime }: Formatter,
+  meetings: Meeting[],
+): string {
+  return sortMeetings(meetings)
+    .map(
+      ({ weekday, start }) =>
+        `${formatWeekday(weekday, 'weekdayAbbreviation')} ${formatTime(start)}`,
+    )
+    .join(', ');
+}
+
+/** `Tuesday, 13.00 – 14.40 WIB` */
+export function describeMeetingTime(
+  { formatWeekday, formatTimeRange, timezoneLabel }: Formatter,
+  { weekday, start, end }: Meeting,
+): string {
+  return `${formatWeekday(weekday, 'weekday')}, ${formatTimeRange(start, end)} ${timezoneLabel}`;
+}
