@@ -1,4 +1,4 @@
-import { findSendableWrite } from './pendingWrites';
+import { calculateRetryDelayMs, findSendableWrite } from './pendingWrites';
 
 function createWrite(id, overrides = {}) {
   return { id, parentId: null, refusalCode: null, ...overrides };
@@ -16,4 +16,8 @@ it('skips a refused write and the writes that depend on it', () => {
   ];
 
   expect(findSendableWrite(writes).id).toBe('mark');
+});
+
+it('doubles the retry delay up to 30 seconds', () => {
+  expect([0, 1, 2, 10].map(calculateRetryDelayMs)).toEqual([2000, 4000, 8000, 30_000]);
 });

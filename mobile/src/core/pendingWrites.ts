@@ -1,5 +1,8 @@
 import type { ErrorCode } from '@sivitas/contract';
 
+const FIRST_RETRY_DELAY_MS = 2000;
+const MAX_RETRY_DELAY_MS = 30_000;
+
 /**
  * These payloads are stored on phones. Changing one needs a migration in store/persistence.ts,
  * which is why they are spelled out here and not derived from the contract.
@@ -48,4 +51,9 @@ export function findSendableWrite(writes: PendingWrite[]): PendingWrite | undefi
   return writes.find(
     write => write.refusalCode === null && !writes.some(other => other.id === write.parentId),
   );
+}
+
+/** Exponential backoff, so that queued writes do not keep an overloaded server down. */
+export function calculateRetryDelayMs(retryCount: number): number {
+  return Math.min(FIRST_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
 }

@@ -1,7 +1,7 @@
 import { isErrorCode } from '@sivitas/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { findSendableWrite, type PendingWrite } from '@core/pendingWrites';
+import { calculateRetryDelayMs, findSendableWrite, type PendingWrite } from '@core/pendingWrites';
 import { getFailureCode, type FailureCode } from '@core/apiError';
 import { completeWrite, setWriteRefusal } from '@store/pendingWritesSlice';
 import { selectPendingWrites } from '@store/selectors';
@@ -11,8 +11,6 @@ import { sendPost, sendThread } from '../discussions/pendingSenders';
 import { useAppSelector, useIsOffline } from '../useAppStore';
 import { useServices } from '../useServices';
 import type { SenderContext } from './senderContext';
-
-const RETRY_DELAY_MS = 3000;
 
 /** Server answers that say nothing about the write itself. */
 const RETRYABLE_CODES: FailureCode[] = [
@@ -49,7 +47,7 @@ export function usePendingWriteSync(): void {
     let isActive = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function attemptWrite(write: PendingWrite): Promise<void> {
+    async function attemptWrite(write: PendingWrite, retryCount: number): Promise<void> {
       // A write is in storage before it is sent, so that a restart replays the same key.
       await flushStore();
       if (!isActive) return;
@@ -62,12 +60,13 @@ export function usePendingWriteSync(): void {
           store.dispatch(setWriteRefusal({ id: write.id, refusalCode: code }));
           void queryClient.invalidateQueries();
         } else if (isActive) {
-          retryTimer = setTimeout(() => attemptWrite(write), RETRY_DELAY_MS);
+          const delayMs = calculateRetryDelayMs(retryCount);
+          retryTimer = setTimeout(() => attemptWrite(write, retryCount + 1), delayMs);
         }
       }
     }
 
-    void attemptWrite(nextWrite);
+    void attemptWrite(nextWrite, 0);
     return () => {
       isActive = false;
       clearTimeout(retryTimer);

@@ -26,7 +26,8 @@ interface QueryListProps<Item> {
   renderItem(item: Item, index: number): ReactNode;
   /** `rows` joins the items in one card with dividers. `cards` only spaces them. */
   layout?: 'rows' | 'cards';
-  empty: StateViewProps;
+  /** Omit it for a list that always has an item. */
+  empty?: StateViewProps;
   /** When set, an empty list says that this search has no match. */
   searchText?: string;
   /** These scroll with the items. */
@@ -95,7 +96,7 @@ export function QueryList<Item>({
     title: t('common.search.noMatchTitle', { query: searchText }),
     message: t('common.search.noMatchMessage'),
   };
-  const emptyView = <StateView {...(searchText ? noMatch : empty)} />;
+  const emptyView = empty && <StateView {...(searchText ? noMatch : empty)} />;
 
   return (
     <FlashList

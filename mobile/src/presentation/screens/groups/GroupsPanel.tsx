@@ -1,6 +1,98 @@
-import type { ReactNode } from 'react';
+import type { Group, GroupListQuery, ListFilter } from '@sivitas/contract';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@hooks/auth/useSession';
+import { useGroupsQuery, useInvitationsQuery } from '@hooks/groups/groupQueries';
+import { useAppNavigation } from '@hooks/useAppNavigation';
+import {
+  Badge,
+  Column,
+  FilterChips,
+  ListRow,
+  QueryList,
+  SearchField,
+  SectionHeading,
+  TitledBlock,
+} from '@presentation/components';
+import { joinDetails } from '@shared/formatter';
+import { GroupTile } from './GroupTile';
+import { InvitationCard } from './InvitationCard';
 
-export function GroupsPanel(props: object): ReactNode {
-  void props;
-  return null;
+const GROUP_VIEWS = ['mine', 'all'] as const;
+
+function GroupRow({ group }: { group: Group }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOwner = useSession().member.id === group.ownerId;
+  return (
+    <ListRow
+      leading={<GroupTile name={group.name} />}
+      title={group.name}
+      subtitle={joinDetails(
+        t('groups.memberCount', { count: group.memberIds.length }),
+        !group.owner.active && t('groups.ownerInactive'),
+      )}
+      trailing={isOwner ? <Badge hue="amber" label={t('groups.owner')} /> : undefined}
+      onPress={() => navigation.navigate('GroupDetail', { groupId: group.id })}
+    />
+  );
+}
+
+export function GroupsPanel(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isAdmin = useSession().member.role === 'admin';
+  const [filter, setFilter] = useState<ListFilter<GroupListQuery>>({ view: 'mine' });
+  const groupsQuery = useGroupsQuery(filter);
+  const { data: invitations = [], refetch: refetchInvitations } = useInvitationsQuery();
+  const openGroupForm = (): void => navigation.navigate('GroupForm', {});
+
+  const header = (
+    <Column gap="sm">
+      {invitations.length > 0 && (
+        <TitledBlock title={t('groups.invitations')}>
+          {invitations.map(invitation => (
+            <InvitationCard key={invitation.groupId} invitation={invitation} />
+          ))}
+        </TitledBlock>
+      )}
+      {isAdmin && (
+        <FilterChips
+          choices={GROUP_VIEWS.map(value => ({ value, label: t(`groups.views.${value}`) }))}
+          value={filter.view}
+          onChange={view => setFilter({ view })}
+        />
+      )}
+      <SectionHeading
+        title={t(`groups.views.${filter.view}`)}
+        action={{ icon: 'plus', label: t('groups.newGroup'), onPress: openGroupForm }}
+      />
+      {filter.view === 'all' && (
+        <SearchField
+          placeholder={t('groups.name')}
+          onSearch={query => setFilter({ view: 'all', query })}
+        />
+      )}
+    </Column>
+  );
+
+  return (
+    <QueryList
+      query={{
+        ...groupsQuery,
+        refetch: () => Promise.all([groupsQuery.refetch(), refetchInvitations()]),
+      }}
+      items={groupsQuery.data}
+      getKey={group => group.id}
+      renderItem={group => <GroupRow group={group} />}
+      header={header}
+      searchText={filter.query}
+      empty={{
+        icon: 'account-group-outline',
+        title: t('groups.emptyTitle'),
+        message: t('groups.emptyMessage'),
+        action: { label: t('groups.create'), onPress: openGroupForm },
+      }}
+    />
+  );
 }

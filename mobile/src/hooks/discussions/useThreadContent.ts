@@ -1,0 +1,65 @@
+import type { Post, Thread, ThreadDetail } from '@sivitas/contract';
+import { useQueryClient } from '@tanstack/react-query';
+import {
+  listQueuedPosts,
+  listQueuedThreads,
+  listThreadEntries,
+  type ThreadEntry,
+  type ThreadReference,
+} from '@core/discussions';
+import { getThread, listPosts } from '@data/api/discussions';
+import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../api/useApiQuery';
+import { useSession } from '../auth/useSession';
+import { usePendingWrites } from '../pendingWrites/usePendingWrites';
+import { findListedThread, getPostsKey, getThreadKey } from './discussionCache';
+
+const POLL_INTERVAL_MS = 10_000;
+
+interface ThreadContent {
+  /** Lacks the detail fields when it comes from the cached list, as it can offline. */
+  thread: (Thread & Partial<ThreadDetail>) | undefined;
+  threadQuery: ApiQuery<ThreadDetail>;
+  /** Undefined while there is neither a loaded page nor a queued post. */
+  entries: ThreadEntry[] | undefined;
+  postsQuery: PagedQuery<Post>;
+}
+
+/**
+ * A thread and its posts, merged with the pending queue. Posts load newest first, so that the first
+ * page holds every new reply however long the thread is.
+ */
+export function useThreadContent(reference: ThreadReference): ThreadContent {
+  const { scopeId, threadId } = reference;
+  const queryClient = useQueryClient();
+  const writes = usePendingWrites();
+  const { member } = useSession();
+  const queuedThread = listQueuedThreads(writes, scopeId, member).find(({ id }) => id === threadId);
+
+  const threadQuery = useApiQuery({
+    queryKey: getThreadKey(reference),
+    refetchInterval: POLL_INTERVAL_MS,
+    fetchData: queuedThread ? undefined : http => getThread(http, threadId),
+  });
+  const postsQuery = usePagedQuery({
+    queryKey: getPostsKey(reference),
+    refetchInterval: POLL_INTERVAL_MS,
+    fetchPage: queuedThread
+      ? undefined
+      : (http, pageRequest) => listPosts(http, threadId, { ...pageRequest, order: 'newest' }),
+  });
+  const firstPostQuery = useApiQuery({
+    queryKey: [...getPostsKey(reference), 'first'],
+    fetchData: postsQuery.hasNextPage ? http => listPosts(http, threadId, { limit: 1 }) : undefined,
+  });
+
+  const thread = queuedThread ?? threadQuery.data ?? findListedThread(queryClient, reference);
+  const entries = listThreadEntries({
+    latestPosts: postsQuery.data ?? [],
+    queuedPosts: listQueuedPosts(writes, threadId),
+    unloaded: postsQuery.hasNextPage
+      ? { firstPost: firstPostQuery.data?.items[0], totalReplyCount: thread?.replyCount ?? 0 }
+      : undefined,
+  });
+  const hasContent = postsQuery.data !== undefined || entries.length > 0 || queuedThread;
+  return { thread, threadQuery, postsQuery, entries: hasContent ? entries : undefined };
+}
