@@ -28,6 +28,19 @@ export const shots: Shot[] = [
     link: createProfileLink('Raka'),
     prepare: (page, t) => pressButton(page, new RegExp(t('members.deactivate.label'))),
   },
+  {
+    name: 'account',
+    login: 'admin',
+    link: createProfileLink('Bagas'),
+    prepare: (page, t) =>
+      page.getByText(t('members.deactivate.description')).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'reset-sign-in',
+    login: 'admin',
+    link: createProfileLink('Bagas'),
+    prepare: (page, t) => pressButton(page, new RegExp(t('members.resetSignIn.label'))),
+  },
   { name: 'list', login: 'admin', link: 'admin/members', states: ['denied'] },
   {
     name: 'form',

@@ -10,7 +10,7 @@ export const shots: Shot[] = [
     prepare: (page, t) =>
       page.getByRole('button', { name: t('profile.signOut.label') }).scrollIntoViewIfNeeded(),
   },
-  { name: 'form', login: 'student', link: 'profile/form', states: ['loading', 'error'] },
+  { name: 'form', login: 'student', link: 'profile/form' },
   {
     name: 'photo-menu',
     login: 'student',

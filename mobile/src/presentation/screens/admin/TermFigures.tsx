@@ -1,10 +1,9 @@
-import { toCampusTime, type AdminOverview, type Term } from '@sivitas/contract';
+import type { AdminOverview, Term } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTermProgress } from '@core/termProgress';
-import { useSession } from '@hooks/auth/useSession';
+import { useCampusDate } from '@hooks/useCampusDate';
 import { useFormatter } from '@hooks/useFormatter';
-import { useNow } from '@hooks/useNow';
 import { Column, Hero, Row, Stat, Text } from '@presentation/components';
 import { brandColors, radius } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
@@ -12,8 +11,7 @@ import { joinDetails } from '@shared/formatter';
 function useProgressLabel(term: Term): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const today = toCampusTime(useNow(), useSession().institution.timezone).date;
-  const progress = getTermProgress(term, today);
+  const progress = getTermProgress(term, useCampusDate());
   switch (progress.phase) {
     case 'upcoming':
       return t('admin.termStarts', { date: formatDate(term.startDate, 'medium') });

@@ -35,9 +35,6 @@ function createBooleanFormat(trueKey: ValueKey, falseKey: ValueKey): FormatValue
   return (value, t) => t(`audit.values.${value ? trueKey : falseKey}`);
 }
 
-const { category, status } = activitySchema.shape;
-const enumValueSchema = z.union([category, status, enrollmentSchema.shape.status]);
-
 const formatYesOrNo = createBooleanFormat('yes', 'no');
 const formatActiveState = createBooleanFormat('active', 'inactive');
 const formatNumber: FormatValue = (value, _t, formatter) => formatter.formatNumber(Number(value));
@@ -54,9 +51,17 @@ const formatRole: FormatValue = (value, t) => {
   return role && t(`common.roles.${role}`);
 };
 
-const formatEnumValue: FormatValue = (value, t) => {
-  const valueKey = enumValueSchema.safeParse(value).data;
-  return valueKey && t(`audit.values.${valueKey}`);
+const formatCategory: FormatValue = (value, t) => {
+  const category = activitySchema.shape.category.safeParse(value).data;
+  return category && t(`activities.categories.${category}`);
+};
+
+/** Activities and enrollments both have a `status`. */
+const formatStatus: FormatValue = (value, t) => {
+  const activityStatus = activitySchema.shape.status.safeParse(value).data;
+  if (activityStatus) return t(`activities.statuses.${activityStatus}`);
+  const enrollmentStatus = enrollmentSchema.shape.status.safeParse(value).data;
+  return enrollmentStatus && t(`audit.values.${enrollmentStatus}`);
 };
 
 const formatMeetings: FormatValue = (value, _t, { formatWeekday, formatTimeRange }) => {
@@ -79,7 +84,7 @@ const formatByField: Record<string, FieldFormat> = {
   title: { labelKey: 'title' },
   active: { labelKey: 'status', formatValue: formatActiveState },
   isActive: { labelKey: 'status', formatValue: formatActiveState },
-  status: { labelKey: 'status', formatValue: formatEnumValue },
+  status: { labelKey: 'status', formatValue: formatStatus },
   memberNumber: { labelKey: 'memberNumber' },
   email: { labelKey: 'email' },
   role: { labelKey: 'role', formatValue: formatRole },
@@ -100,7 +105,7 @@ const formatByField: Record<string, FieldFormat> = {
   capacity: { labelKey: 'capacity', formatValue: formatNumber, nullKey: 'unlimited' },
   meetings: { labelKey: 'meetings', formatValue: formatMeetings },
   gradesPublished: { labelKey: 'gradesPublished', formatValue: formatYesOrNo },
-  category: { labelKey: 'category', formatValue: formatEnumValue },
+  category: { labelKey: 'category', formatValue: formatCategory },
   place: { labelKey: 'place' },
   certificatesEnabled: { labelKey: 'certificates', formatValue: formatYesOrNo },
   coOrganizers: { labelKey: 'coOrganizers', formatValue: formatNames },

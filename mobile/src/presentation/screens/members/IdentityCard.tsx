@@ -24,19 +24,21 @@ interface IdentityCardProps {
 }
 
 function Photo({ member, photoAction }: IdentityCardProps): ReactNode {
-  const avatar = (
+  return (
     <View style={styles.photoRing}>
       <Avatar member={member} size={72} />
+      {photoAction && (
+        <Touchable
+          aria-label={photoAction.label}
+          onPress={() => photoAction.onPress()}
+          style={StyleSheet.absoluteFill}
+        >
+          <Column align="center" justify="center" style={styles.photoBadge}>
+            <Icon name={photoAction.icon} size={16} color={brandColors.onAccent} />
+          </Column>
+        </Touchable>
+      )}
     </View>
-  );
-  if (!photoAction) return avatar;
-  return (
-    <Touchable aria-label={photoAction.label} onPress={() => photoAction.onPress()}>
-      {avatar}
-      <Column align="center" justify="center" style={styles.photoBadge}>
-        <Icon name={photoAction.icon} size={16} color={brandColors.onAccent} />
-      </Column>
-    </Touchable>
   );
 }
 
@@ -70,7 +72,7 @@ export function IdentityCard({ member, photoAction }: IdentityCardProps): ReactN
         <Column fill gap="sm">
           <Text
             role="heading"
-            variant={member.fullName.length > 40 ? 'bodyStrong' : 'title'}
+            variant={member.fullName.length > 22 ? 'heading' : 'title'}
             color={brandColors.onHero}
           >
             {member.fullName}

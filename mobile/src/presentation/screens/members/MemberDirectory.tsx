@@ -1,36 +1,12 @@
-import { roleSchema, type MemberListQuery, type MemberSummary, type Role } from '@sivitas/contract';
+import { roleSchema, type MemberListQuery, type Role } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembersQuery } from '@hooks/members/memberQueries';
-import { useAppNavigation } from '@hooks/useAppNavigation';
-import {
-  Badge,
-  Column,
-  FilterChips,
-  MemberRow,
-  QueryList,
-  RoleBadge,
-  SearchField,
-} from '@presentation/components';
-import { joinDetails } from '@shared/formatter';
+import { Column, FilterChips, QueryList, SearchField } from '@presentation/components';
+import { spacing } from '@presentation/theme';
+import { DirectoryRow } from './DirectoryRow';
 
 const ROLE_FILTERS = ['all', ...roleSchema.options] as const;
-
-function DirectoryRow({ member }: { member: MemberSummary }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const isStudent = member.role === 'student';
-  const roleBadge = isStudent ? undefined : <RoleBadge role={member.role} />;
-  return (
-    <MemberRow
-      member={member}
-      // The number tells students of one name apart. A staff number's 18 digits would not fit.
-      subtitle={joinDetails(member.unit, isStudent && member.memberNumber)}
-      trailing={member.active ? roleBadge : <Badge label={t('members.statusFilters.inactive')} />}
-      onPress={() => navigation.navigate('MemberProfile', { memberId: member.id })}
-    />
-  );
-}
 
 /** The searchable member list of the Community tab and of member administration. */
 export function MemberDirectory({ status }: Pick<MemberListQuery, 'status'>): ReactNode {
@@ -45,7 +21,7 @@ export function MemberDirectory({ status }: Pick<MemberListQuery, 'status'>): Re
 
   return (
     <>
-      <Column gap="md" paddingX="lg" paddingY="xs">
+      <Column gap="md" paddingX="lg" paddingY="xs" style={{ marginBottom: spacing.xs }}>
         <SearchField placeholder={t('common.search.memberPlaceholder')} onSearch={setSearchText} />
         <FilterChips
           choices={ROLE_FILTERS.map(value => ({ value, label: t(`members.roleFilters.${value}`) }))}

@@ -5,7 +5,7 @@ import {
   type VisibleMember,
 } from '@sivitas/contract';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 import type { ScreenProps } from '@core/routes';
@@ -38,6 +38,8 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
   const form = useValidatedForm(memberFormSchema, member ?? NEW_MEMBER_VALUES);
   const { control } = form;
   const role = useWatch({ control, name: 'role' });
+  const { dirtyFields } = useFormState({ control });
+  const isIdentifierEdited = dirtyFields.email || dirtyFields.memberNumber;
 
   function getReturnKeyProps(nextField: 'memberNumber' | 'email' | 'unit'): TextInputProps {
     return {
@@ -81,6 +83,9 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
         autoCorrect={false}
         {...getReturnKeyProps('unit')}
       />
+      {member && isIdentifierEdited && (
+        <Notice tone="warning" message={t('members.signInNotice')} />
+      )}
       <FormTextField
         control={control}
         name="unit"
@@ -105,7 +110,6 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
           hint={t('members.hints.canOrganize')}
         />
       )}
-      {member && <Notice tone="neutral" message={t('members.signInNotice')} />}
     </FormScreen>
   );
 }

@@ -18,6 +18,7 @@ import {
 import { AccountBlock } from './AccountBlock';
 import { ContactBlock } from './ContactBlock';
 import { IdentityCard } from './IdentityCard';
+import { SameUnitBlock } from './SameUnitBlock';
 
 function PublicProfile({ member }: { member: VisibleMember }): ReactNode {
   const { t } = useTranslation();
@@ -78,6 +79,7 @@ export function MemberProfileScreen({
             <PublicProfile member={member} />
             {'email' in member && <ContactBlock member={member} />}
             {'email' in member && isAdmin && <AccountBlock member={member} />}
+            {!isAdmin && member.unit !== '' && <SameUnitBlock member={member} />}
           </>
         )}
       </QueryContent>

@@ -85,7 +85,7 @@ function RecordRows(): ReactNode {
       )}
       <ListRow
         leading={<IconTile icon="certificate-outline" hue="teal" />}
-        title={t('profile.activityHistory')}
+        title={t('checkIns.history.title')}
         subtitle={t('profile.activityHistoryDescription')}
         onPress={() => navigation.navigate('ActivityHistory')}
       />

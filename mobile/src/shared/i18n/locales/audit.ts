@@ -58,13 +58,6 @@ const en = {
     unlinked: 'Not linked',
     unlimited: 'No limit',
     dropped: 'Removed',
-    draft: 'Draft',
-    open: 'Open',
-    closed: 'Closed',
-    cancelled: 'Cancelled',
-    seminar: 'Seminar',
-    event: 'Event',
-    meeting: 'Meeting',
   },
 };
 
@@ -128,13 +121,6 @@ const id: typeof en = {
     unlinked: 'Tidak tertaut',
     unlimited: 'Tanpa batas',
     dropped: 'Dikeluarkan',
-    draft: 'Draf',
-    open: 'Dibuka',
-    closed: 'Ditutup',
-    cancelled: 'Dibatalkan',
-    seminar: 'Seminar',
-    event: 'Acara',
-    meeting: 'Rapat',
   },
 };
 

@@ -9,6 +9,7 @@ const en = {
   formerMember: 'Former member',
   viewPhoto: 'View photo',
   about: 'About',
+  sameUnit: 'In the same unit',
   noBio: '{{name}} has not written a bio.',
   contact: 'Contact',
   contactVisibility: 'Only this member and admins can see these details.',
@@ -36,7 +37,7 @@ const en = {
   adminNotice:
     'Admins can change everything in the institution, teach sections and organize activities.',
   signInNotice:
-    'Changing the email or member number that campus sign-in uses signs this member out on every phone.',
+    'If campus sign-in identifies members by this detail, saving signs this member out on every phone.',
   account: 'Account',
   addedOn: 'Added on {{date}}',
   unlinkedTitle: 'No campus account linked',
@@ -77,6 +78,7 @@ const id: typeof en = {
   formerMember: 'Mantan anggota',
   viewPhoto: 'Lihat foto',
   about: 'Tentang',
+  sameUnit: 'Di unit yang sama',
   noBio: '{{name}} belum menulis bio.',
   contact: 'Kontak',
   contactVisibility: 'Hanya anggota ini dan admin yang dapat melihat kontak ini.',
@@ -104,7 +106,7 @@ const id: typeof en = {
   adminNotice:
     'Admin dapat mengubah semua data kampus, mengajar kelas, dan menyelenggarakan kegiatan.',
   signInNotice:
-    'Mengubah email atau NIM/NIP yang dipakai untuk masuk akan mengeluarkan anggota ini dari semua ponsel.',
+    'Jika data ini dipakai untuk masuk, anggota ini akan dikeluarkan dari semua ponsel setelah disimpan.',
   account: 'Akun',
   addedOn: 'Ditambahkan pada {{date}}',
   unlinkedTitle: 'Akun kampus belum tertaut',

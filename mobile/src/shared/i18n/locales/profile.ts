@@ -17,7 +17,6 @@ const en = {
   records: 'My records',
   transcript: 'Transcript',
   transcriptDescription: 'Grades, IPS and IPK',
-  activityHistory: 'Activity history',
   activityHistoryDescription: 'Attendance and certificates',
   pendingWrites: {
     title: 'Unsent changes',
@@ -63,7 +62,6 @@ const id: typeof en = {
   records: 'Data saya',
   transcript: 'Transkrip',
   transcriptDescription: 'Nilai, IPS, dan IPK',
-  activityHistory: 'Riwayat kegiatan',
   activityHistoryDescription: 'Kehadiran dan sertifikat',
   pendingWrites: {
     title: 'Perubahan belum terkirim',
