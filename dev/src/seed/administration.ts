@@ -1,5 +1,53 @@
+import { addDays } from '@sivitas/contract';
+import { getCyclicItem } from './random';
 import type { SeedContext } from './seedContext';
 
+async function seedMemberChanges({ members, clock, getTimestampAt }: SeedContext): Promise<void> {
+  const { api } = members.admin;
+
+  clock.setTime(getTimestampAt(-12, '08:20'));
+  await api.post('/members', {
+    memberNumber: '199103052019031004',
+    fullName: 'Bayu Setiawan',
+    email: 'bayu@nusantara.example',
+    role: 'admin',
+    unit: 'Biro Kemahasiswaan',
+  });
+
+  clock.setTime(getTimestampAt(-9, '10:05'));
+  const { body: newLecturer } = await api.post('/members', {
+    memberNumber: '198911202020122003',
+    fullName: 'Anisa Rahmawati, M.Farm.',
+    email: 'anisa@nusantara.example',
+    role: 'lecturer',
+    unit: 'Farmasi',
+  });
+
+  clock.setTime(getTimestampAt(-2, '13:42'));
+  await api.patch(`/members/${getCyclicItem(members.otherStudents, 0).id}`, { unit: 'Matematika' });
+
+  clock.setTime(getTimestampAt(-1, '15:10'));
+  await api.patch(`/members/${newLecturer.id}`, {
+    fullName: 'Dr. Anisa Rahmawati',
+    canOrganize: true,
+  });
+}
+
+async function seedCatalogChanges(context: SeedContext): Promise<void> {
+  const { members, clock, getSection, getTimestampAt } = context;
+  const { api } = members.admin;
+  const graduateSection = getSection('Manajemen Strategis');
+
+  clock.setTime(getTimestampAt(-6, '09:15'));
+  await api.post('/terms', {
+    name: 'Semester Pendek',
+    startDate: addDays(graduateSection.term.endDate, 15),
+    endDate: addDays(graduateSection.term.endDate, 56),
+  });
+}
+
+/** Fills the audit log with two weeks of an admin's work. */
 export async function seedAdministration(context: SeedContext): Promise<void> {
-  void context;
+  await seedMemberChanges(context);
+  await seedCatalogChanges(context);
 }

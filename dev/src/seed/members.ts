@@ -12,8 +12,11 @@ const CLASSMATE_NAMES = [
   'Zahra Amalia',
 ];
 const GIVEN_NAMES =
-  'Aditya Bunga Citra Dani Eka Fajar Gita Hafiz Intan Joko Kirana Lukman Mega Naufal Putri Rizky Salsa Teguh Wulan'.split(
-    ' ',
+  `Aditya Bunga Citra Dani Eka Fajar Gita Hafiz Intan Joko Kirana Lukman Mega Naufal
+  Putri Rizky Salsa Teguh Wulan Bima Cahya Dian Erlangga Farah Galih Hana Ilham Jihan Kevin Laila
+  Miftah Nabila Oktavia Panji Qonita Ratna Satria Tiara Umar Vina Wahyu Yusuf Zaki Agung Alya
+  Amanda Andika Arif Bella Dinda Fitri Gilang Hesti Indra Melati Niken Rangga Sekar Yoga`.split(
+    /\s+/,
   );
 const FAMILY_NAMES =
   'Nugroho Siregar Maharani Hidayat Tanjung Permata Lubis Kusuma Pattiasina Santoso Ramadhan Halim Nasution'.split(
@@ -62,7 +65,8 @@ async function insertMembers(
   const members: TestMember[] = [];
   for (const row of rows) {
     const email = `${row.memberNumber}@${campus.institution.ssoDomain}`;
-    members.push(await insertMember(campus, { email, ...row }));
+    // The local provider's subject is the email, so these members can still sign in.
+    members.push(await insertMember(campus, { email, ssoSubject: email, ...row }));
   }
   return members;
 }
