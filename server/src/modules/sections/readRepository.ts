@@ -76,11 +76,13 @@ export async function selectTermSections(
   { database, institutionId }: InstitutionContext,
   { termId, query, cursor, limit }: SectionListQuery,
 ): Promise<Page<Section>> {
+  // matches_search is not inlined for a computed text, and would rebuild its patterns for each row.
   const rows = await database.queryUnprepared<Section>(
     `SELECT ${SECTION_COLUMNS} FROM ${SECTION_TABLES}
      WHERE section.institution_id = $1 AND section.term_id = ${LISTED_TERM_ID}
-       AND ($3::text IS NULL OR matches_search(
-         course.search_text || normalize_search_text(section.name) || lecturer.sort_name, $3))
+       AND ($3::text IS NULL
+         OR course.search_text || normalize_search_text(section.name) || lecturer.sort_name
+           LIKE ALL (build_search_patterns($3)))
        AND (course.title, section.name, section.id) > ($4, $5, $6)
      ORDER BY course.title, section.name, section.id
      LIMIT $7`,

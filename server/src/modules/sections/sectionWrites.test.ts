@@ -8,10 +8,8 @@ import {
 } from '../../testing/courseworkFactories';
 import { addPost, startThread } from '../../testing/discussionFactories';
 import {
-  getTimestamp,
   insertEnrollment,
   insertMember,
-  insertRow,
   insertSection,
   insertTaughtSection,
   insertTerm,
