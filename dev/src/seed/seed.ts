@@ -13,6 +13,7 @@ import { seedAttendance } from './attendance';
 import { seedCheckIns } from './checkIns';
 import { seedCoursework } from './coursework';
 import { seedDiscussions } from './discussions';
+import { seedElectives } from './electives';
 import { seedGrades } from './grades';
 import { seedGroups } from './groups';
 import { insertTestLogin, seedMembers } from './members';
@@ -21,6 +22,7 @@ import type { SeedContext } from './seedContext';
 
 const seeders = [
   seedAdministration,
+  seedElectives,
   seedActivities,
   seedCheckIns,
   seedCoursework,
