@@ -30,16 +30,18 @@ function CertificateCard({ certificate }: { certificate: Certificate }): ReactNo
   const { institution } = useSession();
   return (
     <Card padding="none">
-      <Hero gap="lg" padding="xl">
-        <KawungFlower size={48} color={brandColors.onHero} accentColor={brandColors.accent} />
-        <Column>
-          <Text variant="title" color={brandColors.onHero}>
-            {institution.name}
-          </Text>
-          <Text selectable variant="label" color={brandColors.onHeroSecondary}>
-            {t('checkIns.certificate.number', { number: certificate.number })}
-          </Text>
-        </Column>
+      <Hero paddingX="xl" paddingY="xxxl">
+        <Row gap="lg">
+          <KawungFlower size={48} color={brandColors.onHero} accentColor={brandColors.accent} />
+          <Column fill>
+            <Text variant="title" color={brandColors.onHero}>
+              {institution.name}
+            </Text>
+            <Text selectable variant="label" color={brandColors.onHeroSecondary}>
+              {t('checkIns.certificate.number', { number: certificate.number })}
+            </Text>
+          </Column>
+        </Row>
       </Hero>
       <Column gap="lg" padding="xl">
         <Column>

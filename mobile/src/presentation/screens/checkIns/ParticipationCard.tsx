@@ -9,7 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
 import { useNow } from '@hooks/useNow';
-import { Card, IconTile, ListRow, type ListRowProps } from '@presentation/components';
+import { Card, IconTile, ListRow, Touchable, type ListRowProps } from '@presentation/components';
+import { CheckInPrompt } from './CheckInPrompt';
 
 function StatusCard(props: ListRowProps): ReactNode {
   return (
@@ -62,12 +63,13 @@ export function ParticipationCard({ activity }: { activity: ActivityDetail }): R
       );
     case 'open':
       return (
-        <StatusCard
-          leading={<IconTile icon="qrcode-scan" />}
-          title={t('checkIns.self.start')}
-          subtitle={t('checkIns.self.hint')}
-          onPress={() => navigation.navigate('SelfCheckIn', { activityId })}
-        />
+        <Touchable onPress={() => navigation.navigate('SelfCheckIn', { activityId })}>
+          <CheckInPrompt
+            title={t('checkIns.self.start')}
+            hint={t('checkIns.self.hint')}
+            trailingIcon="chevron-right"
+          />
+        </Touchable>
       );
     case 'ended':
       return certificatesEnabled ? (

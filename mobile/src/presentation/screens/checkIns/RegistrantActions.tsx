@@ -1,4 +1,4 @@
-import type { Activity } from '@sivitas/contract';
+import { canMarkCheckIns, type Activity, type CheckInPhase } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRegistrantWorkbook } from '@data/api/checkIns';
@@ -7,7 +7,12 @@ import { useIsOffline } from '@hooks/useAppStore';
 import { useLanguage } from '@hooks/useLanguage';
 import { Button, Column, Row, Text, useFileDownload } from '@presentation/components';
 
-export function RegistrantActions({ activity }: { activity: Activity }): ReactNode {
+interface RegistrantActionsProps {
+  activity: Activity;
+  phase: CheckInPhase;
+}
+
+export function RegistrantActions({ activity, phase }: RegistrantActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const language = useLanguage();
@@ -19,12 +24,14 @@ export function RegistrantActions({ activity }: { activity: Activity }): ReactNo
   return (
     <Column gap="xs">
       <Row gap="sm" wrap>
-        <Button
-          {...shared}
-          icon="qrcode"
-          label={t('checkIns.registrants.showCode')}
-          onPress={() => navigation.navigate('CheckInCode', { activityId })}
-        />
+        {phase === 'open' && (
+          <Button
+            {...shared}
+            icon="qrcode"
+            label={t('checkIns.registrants.showCode')}
+            onPress={() => navigation.navigate('CheckInCode', { activityId })}
+          />
+        )}
         <Button
           {...shared}
           icon="bullhorn-outline"
@@ -40,7 +47,11 @@ export function RegistrantActions({ activity }: { activity: Activity }): ReactNo
       </Row>
       {isOffline && (
         <Text variant="caption" align="center">
-          {t('checkIns.registrants.offlineHint')}
+          {t(
+            canMarkCheckIns(phase)
+              ? 'checkIns.registrants.offlineHint'
+              : 'common.offline.needsConnection',
+          )}
         </Text>
       )}
     </Column>

@@ -103,14 +103,14 @@ function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
   const openingTime = formatDateTime(getCheckInOpeningTime(activity), 'short');
 
   // On a small phone, the totals and actions would leave no room for matches above the keyboard.
-  const header = registrants && (
+  const header = registrants && registrants.length + waitlistCount > 0 && (
     <>
       {!isKeyboardShown && (
         <>
           <AttendanceTotals {...countAttendance(registrants, writes)}>
             <Stat value={formatNumber(waitlistCount)} label={t('checkIns.waitlisted')} />
           </AttendanceTotals>
-          {registrants.length > 0 && <RegistrantActions activity={activity} />}
+          <RegistrantActions activity={activity} phase={phase} />
           {phase === 'upcoming' && (
             <Notice icon="clock-outline" message={t('checkIns.opensAt', { time: openingTime })} />
           )}
@@ -128,7 +128,10 @@ function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
 
   return (
     <QueryList
-      query={filter === 'waitlist' ? waitlistQuery : registrantsQuery}
+      query={{
+        ...(filter === 'waitlist' ? waitlistQuery : registrantsQuery),
+        refetch: () => Promise.all([registrantsQuery.refetch(), waitlistQuery.refetch()]),
+      }}
       items={entries && searchByMember(entries, searchText)}
       getKey={entry => entry.memberId}
       renderItem={renderEntry}

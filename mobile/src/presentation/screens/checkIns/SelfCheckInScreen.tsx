@@ -8,20 +8,17 @@ import { useSelfCheckInMutation } from '@hooks/checkIns/checkInQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useNow } from '@hooks/useNow';
 import {
-  Column,
   FooterLayout,
-  IconTile,
   OnlineButton,
   QueryFallbackScreen,
-  Row,
   Screen,
   ScreenHeader,
   ScrollContent,
   StateView,
-  Text,
 } from '@presentation/components';
 import { describeFailure } from '@shared/failureMessages';
 import { CheckInClosedView } from './CheckInClosedView';
+import { CheckInPrompt } from './CheckInPrompt';
 import { CodeInput } from './CodeInput';
 
 interface SelfCheckInProps {
@@ -60,13 +57,7 @@ function CodeForm({ activity, scannedCode }: SelfCheckInProps): ReactNode {
       }
     >
       <ScrollContent gap="lg">
-        <Row gap="md">
-          <IconTile icon="qrcode-scan" size={52} />
-          <Column fill>
-            <Text variant="heading">{t('checkIns.self.heading')}</Text>
-            <Text variant="secondary">{t('checkIns.self.rotationHint')}</Text>
-          </Column>
-        </Row>
+        <CheckInPrompt title={t('checkIns.self.heading')} hint={t('checkIns.self.rotationHint')} />
         <CodeInput
           code={code}
           errorMessage={error ? describeFailure(t, error) : undefined}

@@ -58,7 +58,7 @@ const en = {
   message: {
     title: 'Message registrants',
     body: 'Your message',
-    placeholder: 'For example, what to bring or which door to use',
+    placeholder: 'For example, what to bring',
     notice_one: '1 registrant gets this in the app and by email. It cannot be recalled.',
     notice_other:
       '{{count, number}} registrants get this in the app and by email. It cannot be recalled.',
@@ -183,7 +183,7 @@ const id: typeof en = {
   message: {
     title: 'Pesan untuk peserta',
     body: 'Isi pesan',
-    placeholder: 'Misalnya, apa yang perlu dibawa atau pintu masuknya',
+    placeholder: 'Misalnya, apa yang perlu dibawa',
     notice_one: '1 peserta menerimanya di aplikasi dan lewat email. Pesan tidak dapat ditarik.',
     notice_other:
       '{{count, number}} peserta menerimanya di aplikasi dan lewat email. Pesan tidak dapat ditarik.',
