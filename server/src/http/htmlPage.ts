@@ -42,9 +42,17 @@ const LOGO = `
 
 /** The browser's preferred language, for a page that has no session. */
 export function getPageLanguage(c: Context): Language {
-  return languageSchema.parse(
-    accepts(c, { header: 'Accept-Language', supports: languageSchema.options, default: 'id' }),
-  );
+  const language = accepts(c, {
+    header: 'Accept-Language',
+    supports: languageSchema.options,
+    default: 'id',
+    // The default matcher compares whole tags, so it would not take `en-US` as `en`.
+    match: (ranges, config) =>
+      ranges
+        .map(range => range.type.replace(/-.*/, ''))
+        .find(subtag => config.supports.includes(subtag)) ?? config.default,
+  });
+  return languageSchema.parse(language);
 }
 
 export async function respondWithPage(

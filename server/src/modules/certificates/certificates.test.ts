@@ -101,6 +101,15 @@ describe('the verification page', () => {
     expect(page.status).toBe(410);
   });
 
+  it('answers in English to Accept-Language en-US', async () => {
+    const { campus, certificate } = await createCertificate();
+    const headers = { 'Accept-Language': 'en-US,id;q=0.5' };
+
+    const response = await campus.sendRequest(certificate.verificationUrl, { headers });
+
+    expect(await response.text()).toContain('Valid certificate');
+  });
+
   it('explains a mistyped address', async () => {
     const { anonymousApi } = await createTestServer();
 
