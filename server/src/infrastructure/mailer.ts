@@ -51,7 +51,12 @@ export function createSmtpMailer(config: Pick<Config, 'smtpUrl' | 'mailFrom'>): 
 export type MailFailure = 'outage' | 'deferred' | 'rejected' | 'failed';
 
 const smtpErrorSchema = z
-  .object({ code: z.string(), command: z.string(), response: z.string(), responseCode: z.number() })
+  .object({
+    message: z.string(),
+    command: z.string(),
+    response: z.string(),
+    responseCode: z.number(),
+  })
   .partial()
   .catch({});
 
@@ -59,13 +64,15 @@ const smtpErrorSchema = z
 const SESSION_REPLY_CODES = [421, 530];
 const SENDING_QUOTA_PATTERN =
   /^\d{3}[ -][45]\.4\.5|daily .*(limit|quota)|sending (limit|quota|rate)|SubmissionQuota/i;
+const MALFORMED_ADDRESS_PATTERN = /^(Invalid recipient|No recipients defined)/;
 const POLICY_REFUSAL_PATTERN = /^\d{3}[ -]5\.7\.|relay(ing| access)? (denied|not permitted)/i;
 
 /** Takes the error with which `sendMail` rejected. */
 export function classifyMailError(error: unknown): MailFailure {
-  const { code, command, response = '', responseCode } = smtpErrorSchema.parse(error);
+  const { message = '', command, response = '', responseCode } = smtpErrorSchema.parse(error);
   // nodemailer refuses a malformed address itself, so that error has no reply code.
-  if (responseCode === undefined) return code === 'EENVELOPE' ? 'rejected' : 'outage';
+  if (responseCode === undefined)
+    return MALFORMED_ADDRESS_PATTERN.test(message) ? 'rejected' : 'outage';
 
   const isMessageReply = command === 'RCPT TO' || command === 'DATA';
   if (!isMessageReply || SESSION_REPLY_CODES.includes(responseCode)) return 'outage';

@@ -138,6 +138,15 @@ describe('a refused recipient', () => {
     expect((await getAnnouncement()).emailed).toBe(true);
   });
 
+  it('names the member whose address was rejected', async () => {
+    const { refusalCodes, runJob, getDelivery } = await createMailing();
+    refusalCodes.set(AYU_ADDRESS, 550);
+
+    await runJob();
+
+    expect((await getDelivery()).rejectedRecipients).toMatchObject([{ email: AYU_ADDRESS }]);
+  });
+
   it('leaves emailed false when every address is rejected', async () => {
     const { refusalCodes, runJob, getAnnouncement } = await createMailing();
     for (const address of ADDRESSES) refusalCodes.set(address, 550);

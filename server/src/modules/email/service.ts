@@ -29,10 +29,11 @@ export async function enqueueMailing(
   await enqueueJob(transaction, emailDeliveryJob, {});
 }
 
-function getDeliveryStatus(mailing: Mailing): EmailDelivery['status'] {
-  if (!mailing.isExpanded) return 'queued';
-  if (mailing.pendingCount > 0) return mailing.hasOutage ? 'paused' : 'sending';
-  return mailing.sentCount > 0 && mailing.failedCount === 0 ? 'sent' : 'failed';
+function toEmailDelivery({ isExpanded, hasOutage, ...counts }: Mailing): EmailDelivery {
+  if (!isExpanded) return { ...counts, status: 'queued' };
+  if (counts.pendingCount > 0) return { ...counts, status: hasOutage ? 'paused' : 'sending' };
+  const isComplete = counts.sentCount > 0 && counts.failedCount === 0;
+  return { ...counts, status: isComplete ? 'sent' : 'failed' };
 }
 
 export async function getMailingDelivery(
@@ -43,8 +44,7 @@ export async function getMailingDelivery(
     await findMailing(context, announcementId),
     `the mailing of announcement ${announcementId}`,
   );
-  const { isExpanded, hasOutage, ...counts } = mailing;
-  return { status: getDeliveryStatus(mailing), ...counts };
+  return toEmailDelivery(mailing);
 }
 
 /** Tries every unsent message again, at its member's current address. */
