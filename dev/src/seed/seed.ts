@@ -17,6 +17,7 @@ import { seedElectives } from './electives';
 import { seedGrades } from './grades';
 import { seedGroups } from './groups';
 import { insertTestLogin, seedMembers } from './members';
+import { seedNotifications } from './notifications';
 import { seedSections } from './sections';
 import type { SeedContext } from './seedContext';
 
@@ -31,6 +32,7 @@ const seeders = [
   seedGroups,
   seedDiscussions,
   seedAnnouncements,
+  seedNotifications,
 ];
 
 function connectInProcess(dependencies: Dependencies, ssoSettings: SsoSettings): ServerConnection {

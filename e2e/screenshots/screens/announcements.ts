@@ -47,4 +47,10 @@ export const shots: Shot[] = [
     link: 'notifications',
     states: ['loading', 'empty', 'error'],
   },
+  {
+    name: 'organizer-message',
+    login: 'student',
+    link: 'notifications',
+    prepare: page => pressButton(page, /Bawa draf proposal/),
+  },
 ];

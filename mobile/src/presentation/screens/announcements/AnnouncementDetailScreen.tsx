@@ -29,6 +29,8 @@ import { AnnouncementSource } from './AnnouncementSource';
 import { EmailDeliveryCard } from './EmailDeliveryCard';
 import { useAuthorName } from './useAuthorName';
 
+const LONG_TITLE_LENGTH = 50;
+
 function SourceLink({ announcement }: { announcement: Announcement }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -66,13 +68,18 @@ function AnnouncementContent({ announcement }: { announcement: Announcement }): 
 
   return (
     <>
-      <Column gap="sm">
+      <Column gap="sm" paddingY="xs">
         <Row>
           <AnnouncementSource announcement={announcement}>
             {source => <Badge {...source} />}
           </AnnouncementSource>
         </Row>
-        <Text selectable role="heading" variant="headline" maxFontSizeMultiplier={1.3}>
+        <Text
+          selectable
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'title' : 'headline'}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
       </Column>

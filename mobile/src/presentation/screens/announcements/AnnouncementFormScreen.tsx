@@ -113,4 +113,4 @@ export function AnnouncementFormScreen({ route }: ScreenProps<'AnnouncementForm'
   );
 }
 
-const styles = StyleSheet.create({ body: { minHeight: 200 } });
+const styles = StyleSheet.create({ body: { minHeight: 160 } });

@@ -48,7 +48,7 @@ function RejectedRecipients({ delivery }: { delivery: EmailDelivery }): ReactNod
             key={id}
             title={fullName}
             subtitle={email}
-            onPress={() => navigation.navigate('MemberProfile', { memberId: id })}
+            onPress={() => navigation.navigate('MemberForm', { memberId: id })}
           />
         ))}
       </RowCard>

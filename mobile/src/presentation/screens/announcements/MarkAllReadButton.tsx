@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ApiMutation } from '@hooks/api/useApiMutation';
+import { useIsOffline } from '@hooks/useAppStore';
 import { IconButton, useToast } from '@presentation/components';
 
 interface MarkAllReadButtonProps {
@@ -12,12 +13,13 @@ interface MarkAllReadButtonProps {
 export function MarkAllReadButton({ items, mutation }: MarkAllReadButtonProps): ReactNode {
   const { t } = useTranslation();
   const { showSuccess, showFailure } = useToast();
+  const isOffline = useIsOffline();
   if (!items?.some(item => item.readAt === null)) return null;
   return (
     <IconButton
       icon="check-all"
       label={t('announcements.markAllRead')}
-      isDisabled={mutation.isPending}
+      isDisabled={isOffline || mutation.isPending}
       onPress={() =>
         mutation.mutate(undefined, {
           onSuccess: () => showSuccess(t('announcements.allMarkedRead')),

@@ -55,9 +55,8 @@ const en = {
     sentCount: 'Sent',
     pendingCount: 'Waiting',
     failedCount: 'Failed',
-    rejected_one: '{{formattedCount}} address was rejected. Correct it under Members, then retry.',
-    rejected_other:
-      '{{formattedCount}} addresses were rejected. Correct them under Members, then retry.',
+    rejected_one: '{{formattedCount}} address was rejected. Correct it, then retry.',
+    rejected_other: '{{formattedCount}} addresses were rejected. Correct them, then retry.',
     retry: 'Retry unsent email',
     retried: 'Sending again',
   },
@@ -123,9 +122,8 @@ const id: typeof en = {
     sentCount: 'Terkirim',
     pendingCount: 'Menunggu',
     failedCount: 'Gagal',
-    rejected_one: '{{formattedCount}} alamat ditolak. Perbaiki di menu Anggota, lalu kirim ulang.',
-    rejected_other:
-      '{{formattedCount}} alamat ditolak. Perbaiki di menu Anggota, lalu kirim ulang.',
+    rejected_one: '{{formattedCount}} alamat ditolak. Perbaiki alamatnya, lalu kirim ulang.',
+    rejected_other: '{{formattedCount}} alamat ditolak. Perbaiki alamatnya, lalu kirim ulang.',
     retry: 'Kirim ulang sisanya',
     retried: 'Mengirim ulang',
   },
