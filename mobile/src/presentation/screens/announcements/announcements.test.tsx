@@ -41,18 +41,18 @@ describe('announcements', () => {
     const { admin, lecturer, student } = await createMembers();
     await renderApp({ member: admin, link: 'announcements' });
     await fillAnnouncement();
-    await fireEvent(
-      screen.getByRole('switch', { name: /Also send by email/ }),
-      'valueChange',
-      true,
-    );
+    await fireEvent(screen.getByLabelText('Also send by email'), 'valueChange', true);
 
     await pressButton('Post announcement');
 
     expect(await screen.findByText('Emailed', {}, { timeout: 30_000 })).toBeOnTheScreen();
     for (const member of [lecturer, student]) {
-      const { body } = await member.api.get('/announcements');
-      expect(body.items).toMatchObject([{ title: 'Libur nasional', readAt: null, emailed: true }]);
+      await waitFor(async () => {
+        const { body } = await member.api.get('/announcements');
+        expect(body.items).toMatchObject([
+          { title: 'Libur nasional', readAt: null, emailed: true },
+        ]);
+      });
     }
   });
 
