@@ -25,7 +25,7 @@ CREATE TABLE activities (
   FOREIGN KEY (institution_id, poster_file_id) REFERENCES files
 );
 CREATE INDEX activities_by_start ON activities (institution_id, start_at, id);
-CREATE INDEX activities_by_end ON activities (institution_id, end_at);
+CREATE INDEX activities_by_time_range ON activities USING gist (tstzrange(start_at, end_at));
 CREATE INDEX activities_by_organizer ON activities (institution_id, organizer_id);
 CREATE INDEX activities_by_poster ON activities (poster_file_id) WHERE poster_file_id IS NOT NULL;
 

@@ -22,8 +22,10 @@ export const STORED_ACTIVITY_COLUMNS = `activity.id, activity.title, activity.de
   activity.registration_count AS "registrationCount", activity.poster_file_id AS "posterFileId",
   activity.certificates_enabled AS "certificatesEnabled"`;
 
-export const CAN_MANAGE = `($3 OR activity.organizer_id = $2 OR activity.id IN (
-  SELECT activity_id FROM activity_co_organizers WHERE institution_id = $1 AND member_id = $2))`;
+export const CO_ORGANIZED_IDS =
+  'SELECT activity_id FROM activity_co_organizers WHERE institution_id = $1 AND member_id = $2';
+
+export const CAN_MANAGE = `($3 OR activity.organizer_id = $2 OR activity.id IN (${CO_ORGANIZED_IDS}))`;
 
 export const IS_READABLE = `activity.institution_id = $1
   AND (activity.published_at IS NOT NULL OR ${CAN_MANAGE})`;

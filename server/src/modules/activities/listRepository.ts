@@ -13,8 +13,8 @@ import { createPage, decodeCursor, MAX_UUID, MIN_UUID } from '../../http/paginat
 import {
   ACTIVITY_COLUMNS,
   CALLER_JOINS,
-  CAN_MANAGE,
   CHECK_IN_COUNT,
+  CO_ORGANIZED_IDS,
   IS_READABLE,
   listCallerValues,
   type ActivityRow,
@@ -23,27 +23,42 @@ import {
 type ActivityListRow = ActivityRow & Pick<Activity, 'checkInCount'>;
 
 const sortKeySchema = z.tuple([z.enum(['upcoming', 'past']), timestampSchema, idSchema]);
-type SortKey = z.infer<typeof sortKeySchema>;
+/** `startAt` is null for the first row of a period. */
+type SortKey = [period: 'upcoming' | 'past', startAt: string | null, id: string];
 
-const FIRST_UPCOMING_KEY: SortKey = ['upcoming', '-infinity', MIN_UUID];
-const FIRST_PAST_KEY: SortKey = ['past', 'infinity', MAX_UUID];
+const FIRST_UPCOMING_KEY: SortKey = ['upcoming', null, MIN_UUID];
+const FIRST_PAST_KEY: SortKey = ['past', null, MAX_UUID];
+
+// This lower bound lets the scan of activities_by_start skip the past activities.
+const EARLIEST_UNFINISHED_START = `(
+  SELECT coalesce(min(start_at), $4) FROM activities
+  WHERE institution_id = $1 AND tstzrange(start_at, end_at) @> $4::timestamptz)`;
 
 const sqlByPeriod = {
-  upcoming: { condition: 'end_at > $4 AND (start_at, id) > ($5, $6)', order: 'start_at, id' },
+  upcoming: {
+    condition: `end_at > $4 AND (start_at, id) > (coalesce($5, ${EARLIEST_UNFINISHED_START}), $6)`,
+    order: 'start_at, id',
+  },
   past: {
-    condition: 'end_at <= $4 AND start_at < $4 AND (start_at, id) < ($5, $6)',
+    condition: 'end_at <= $4 AND (start_at, id) < (coalesce($5, $4), $6)',
     order: 'start_at DESC, id DESC',
   },
 };
 
-const conditionByView: Record<ActivityView, string> = {
-  discover: `status IN ('open', 'closed')`,
-  mine: `id IN (
-    SELECT activity_id FROM activity_registrations WHERE institution_id = $1 AND member_id = $2
-    UNION ALL
-    SELECT activity_id FROM activity_waitlist_entries WHERE institution_id = $1 AND member_id = $2)`,
-  organizing: CAN_MANAGE,
-};
+const JOINED_IDS = `
+  SELECT activity_id FROM activity_registrations WHERE institution_id = $1 AND member_id = $2
+  UNION ALL
+  SELECT activity_id FROM activity_waitlist_entries WHERE institution_id = $1 AND member_id = $2`;
+
+const ORGANIZED_IDS = `SELECT id FROM activities WHERE institution_id = $1 AND organizer_id = $2
+  UNION ALL ${CO_ORGANIZED_IDS}`;
+
+function buildViewCondition({ actor }: MemberContext, view: ActivityView | undefined): string {
+  if (view === 'discover') return `status IN ('open', 'closed')`;
+  if (view === 'mine') return `id = ANY (ARRAY(${JOINED_IDS}))`;
+  if (view === 'organizing' && actor.role !== 'admin') return `id = ANY (ARRAY(${ORGANIZED_IDS}))`;
+  return 'true';
+}
 
 function selectPeriod(
   context: MemberContext,
@@ -57,7 +72,7 @@ function selectPeriod(
     `SELECT ${ACTIVITY_COLUMNS}, ${view === 'organizing' ? CHECK_IN_COUNT : 'NULL'} AS "checkInCount"
      FROM (
        SELECT * FROM activities activity
-       WHERE ${IS_READABLE} AND ${condition} AND ${view ? conditionByView[view] : 'true'}
+       WHERE ${IS_READABLE} AND ${condition} AND ${buildViewCondition(context, view)}
          AND ($7::text IS NULL OR category = $7)
          AND ($8::text IS NULL OR search_text LIKE ALL ((SELECT build_search_patterns($8))::text[]))
        ORDER BY ${order}

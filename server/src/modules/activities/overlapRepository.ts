@@ -21,14 +21,13 @@ export function selectOverlaps(
        SELECT DISTINCT ON (section.id) 'section', section.id,
          (SELECT title FROM courses WHERE institution_id = $1 AND id = section.course_id),
          occurrence.start_at, occurrence.end_at
-       FROM (
-         SELECT section_id AS id FROM enrollments
-         WHERE institution_id = $1 AND student_id = $2 AND status = 'active'
+       FROM terms term
+       JOIN sections section ON section.institution_id = $1 AND section.id = ANY (ARRAY(
+         SELECT section_id FROM enrollments
+         WHERE institution_id = $1 AND student_id = $2 AND term_id = term.id AND status = 'active'
          UNION ALL
-         SELECT id FROM sections WHERE institution_id = $1 AND lecturer_id = $2
-       ) own_section
-       JOIN sections section ON section.institution_id = $1 AND section.id = own_section.id
-       JOIN terms term ON term.institution_id = $1 AND term.id = section.term_id
+         SELECT id FROM sections WHERE institution_id = $1 AND lecturer_id = $2 AND term_id = term.id
+       ))
        CROSS JOIN generate_series(
          greatest(term.start_date, $6)::timestamp, least(term.end_date, $7), '1 day'
        ) AS class_date
@@ -38,7 +37,8 @@ export function selectOverlaps(
          SELECT (class_date::date + meeting.start) AT TIME ZONE $8 AS start_at,
            (class_date::date + meeting."end") AT TIME ZONE $8 AS end_at
        ) occurrence
-       WHERE occurrence.end_at > $4 AND occurrence.start_at < $5
+       WHERE term.institution_id = $1 AND term.end_date >= $6 AND term.start_date <= $7
+         AND occurrence.end_at > $4 AND occurrence.start_at < $5
        ORDER BY section.id, occurrence.start_at
      )
      ORDER BY "startAt"`,

@@ -26,6 +26,7 @@ import { createMemberRouter } from '../../http/router';
 import { exportActivityCalendar } from './calendar';
 import { addCoOrganizer, removeCoOrganizer } from './coOrganizers';
 import { removePoster, uploadPoster } from './posters';
+import { runWithActivityLimit } from './registrationLimiter';
 import { joinWaitlist, leaveWaitlist, registerForActivity, withdrawRegistration } from './seats';
 import {
   changeActivityStatus,
@@ -104,7 +105,13 @@ activityRouter.openapi(
     request: { params: idParamsSchema },
     responses: describeCreatedResponse(activityRegistrationSchema),
   }),
-  async c => c.json(await registerForActivity(c.var.context, c.req.valid('param').id), 201),
+  async c => {
+    const { id } = c.req.valid('param');
+    return c.json(
+      await runWithActivityLimit(id, () => registerForActivity(c.var.context, id)),
+      201,
+    );
+  },
 );
 
 activityRouter.openapi(
@@ -129,7 +136,10 @@ activityRouter.openapi(
     request: { params: idParamsSchema },
     responses: describeCreatedResponse(activityRegistrationSchema),
   }),
-  async c => c.json(await joinWaitlist(c.var.context, c.req.valid('param').id), 201),
+  async c => {
+    const { id } = c.req.valid('param');
+    return c.json(await runWithActivityLimit(id, () => joinWaitlist(c.var.context, id)), 201);
+  },
 );
 
 activityRouter.openapi(
