@@ -1,4 +1,7 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { ActivityInput } from '@sivitas/contract';
+import { createUploadBody } from '@sivitas/server/testing/apiClient';
 import { insertRegistration, type TestMember } from '@sivitas/server/testing/factories';
 import type { SeedContext } from './seedContext';
 
@@ -8,6 +11,7 @@ interface SampleActivity extends Omit<ActivityInput, 'startAt' | 'endAt'> {
   coOrganizers?: TestMember[];
   registrants?: TestMember[];
   waitlist?: TestMember[];
+  posterFileName?: string;
   status?: 'draft' | 'open' | 'cancelled';
 }
 
@@ -20,7 +24,7 @@ function listSampleActivities({ members }: SeedContext): SampleActivity[] {
         'Tiga praktisi membahas bagaimana kecerdasan buatan mengubah pekerjaan pertama para lulusan, dan keterampilan apa yang perlu disiapkan sejak sekarang.\n\nRegistrasi ulang dibuka 30 menit sebelum acara. Bawa kartu tanda mahasiswa.',
       category: 'seminar',
       place: 'Aula Barat',
-      schedule: [2, '09:00', '12:00'],
+      schedule: [3, '09:00', '12:00'],
       capacity: 150,
       certificatesEnabled: true,
       organizer,
@@ -74,6 +78,17 @@ function listSampleActivities({ members }: SeedContext): SampleActivity[] {
       registrants: otherStudents.slice(60),
     },
     {
+      title: 'Malam Apresiasi Seni',
+      description: 'Pertunjukan akhir semester dari unit paduan suara, teater, dan sastra.',
+      category: 'event',
+      place: 'Teater Terbuka',
+      schedule: [11, '19:00', '22:00'],
+      capacity: 300,
+      posterFileName: 'arts-night-poster.png',
+      organizer: admin,
+      registrants: [student, ...otherStudents.slice(40)],
+    },
+    {
       title: 'Lokakarya Git',
       description: 'Belajar branch, merge, dan pull request dari nol. Bawa laptop masing-masing.',
       category: 'seminar',
@@ -107,6 +122,7 @@ async function seedActivity(
     coOrganizers = [],
     registrants = [],
     waitlist = [],
+    posterFileName,
     status = 'open',
     ...fields
   } = sample;
@@ -120,6 +136,10 @@ async function seedActivity(
   const path = `/activities/${activity.id}`;
   for (const { id } of coOrganizers)
     await organizer.api.post(`${path}/co-organizers`, { memberId: id });
+  if (posterFileName) {
+    const bytes = await readFile(join(import.meta.dirname, 'assets', posterFileName));
+    await organizer.api.put(`${path}/poster`, createUploadBody({ name: posterFileName, bytes }));
+  }
   if (status === 'draft') return;
 
   await organizer.api.patch(`${path}/status`, { status: 'open' });

@@ -47,6 +47,8 @@ export const shots: Shot[] = [
     states: ['loading', 'error', 'denied'],
   },
   { name: 'detail-registered', login: 'student', link: createActivityLink('Proposal PKM') },
+  { name: 'detail-poster', login: 'newStudent', link: createActivityLink('Apresiasi Seni') },
+  { name: 'detail-past', login: 'organizer', link: createActivityLink('Kuliah Tamu Fintech') },
   { name: 'detail-full', login: 'newStudent', link: createActivityLink('Rapat Kerja HMIF') },
   { name: 'detail-waitlisted', login: 'student', link: createActivityLink('Rapat Kerja HMIF') },
   {

@@ -1,6 +1,6 @@
 import createLimiter, { type LimitFunction } from 'p-limit';
 
-const MAX_CONCURRENT_REQUESTS = 3;
+const MAX_CONCURRENT_REQUESTS = 5;
 
 const queueByActivityId = new Map<string, { runLimited: LimitFunction; requestCount: number }>();
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import type { ScreenProps } from '@core/routes';
 import { useActivityQuery } from '@hooks/activities/activityQueries';
-import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useNow } from '@hooks/useNow';
 import {
+  Badge,
   Column,
   LinkedText,
   QueryFallbackScreen,
@@ -15,39 +15,19 @@ import {
   StaleNotice,
   Text,
   TitledBlock,
-  Touchable,
   useScrollProps,
-  useTopInset,
   type QueryState,
 } from '@presentation/components';
-import { createThemedStyles, radius, sizes, spacing } from '@presentation/theme';
+import { createThemedStyles, radius, spacing } from '@presentation/theme';
 import { ParticipationCard } from '../checkIns/ParticipationCard';
-import { ActivityArt } from './ActivityArt';
 import { ActivityFacts } from './ActivityFacts';
 import { ActivityFooter } from './ActivityFooter';
-import { ActivityNotices } from './ActivityNotices';
-import { ActivityToolbar } from './ActivityToolbar';
+import { ActivityHero, getHeroHeight } from './ActivityHero';
+import { OverlapNotice, StatusNotice } from './ActivityNotices';
+import { ActivityToolbar, TOOLBAR_HEIGHT } from './ActivityToolbar';
 import { CategoryBadge, StatusBadge } from './indicators';
 
-const HERO_HEIGHT = 184;
-const HERO_SCROLL_DISTANCE = HERO_HEIGHT - radius.sheet - sizes.touchTarget - 2 * spacing.sm;
-
-function DetailHero({ activity }: { activity: ActivityDetail }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const height = useTopInset() + HERO_HEIGHT;
-  const { category, posterUrl, title } = activity;
-  const art = <ActivityArt category={category} posterUrl={posterUrl} style={{ height }} />;
-  if (!posterUrl) return art;
-  return (
-    <Touchable
-      aria-label={t('activities.detail.viewPoster')}
-      onPress={() => navigation.navigate('ImageViewer', { uri: posterUrl, title })}
-    >
-      {art}
-    </Touchable>
-  );
-}
+const LONG_TITLE_LENGTH = 60;
 
 function DetailContent({
   activity,
@@ -60,6 +40,7 @@ function DetailContent({
   const styles = useStyles();
   const { contentContainerStyle, ...scrollProps } = useScrollProps(query.refetch);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
+  const heroScrollDistance = getHeroHeight(activity) - TOOLBAR_HEIGHT;
 
   return (
     <>
@@ -68,23 +49,29 @@ function DetailContent({
         {...scrollProps}
         style={styles.scroller}
         scrollEventThrottle={32}
-        onScroll={event =>
-          setIsHeroHidden(event.nativeEvent.contentOffset.y > HERO_SCROLL_DISTANCE)
-        }
+        onScroll={event => setIsHeroHidden(event.nativeEvent.contentOffset.y > heroScrollDistance)}
       >
-        <DetailHero activity={activity} />
+        <ActivityHero activity={activity} />
         <Column gap="md" style={[contentContainerStyle, styles.sheet]}>
           <StaleNotice query={query} />
-          <Row gap="sm">
+          <Row wrap gap="sm">
             <CategoryBadge category={activity.category} />
             <StatusBadge status={activity.status} />
+            {activity.certificatesEnabled && (
+              <Badge icon="certificate-outline" label={t('activities.detail.certificate')} />
+            )}
           </Row>
-          <Text role="heading" variant="headline" maxFontSizeMultiplier={1.3}>
+          <Text
+            role="heading"
+            variant={activity.title.length > LONG_TITLE_LENGTH ? 'title' : 'headline'}
+            maxFontSizeMultiplier={1.3}
+          >
             {activity.title}
           </Text>
-          <ActivityNotices activity={activity} />
+          <StatusNotice activity={activity} />
           <ParticipationCard activity={activity} />
           <ActivityFacts activity={activity} />
+          <OverlapNotice overlaps={activity.overlaps} />
           {activity.description ? (
             <TitledBlock title={t('activities.detail.about')}>
               <LinkedText>{activity.description}</LinkedText>

@@ -98,13 +98,6 @@ export function ActivityFacts({ activity }: { activity: ActivityDetail }): React
         leading={<IconTile icon="map-marker-outline" hue={hue} size={TILE_SIZE} />}
         title={activity.place}
       />
-      {activity.certificatesEnabled && (
-        <Fact
-          leading={<IconTile icon="certificate-outline" hue={hue} size={TILE_SIZE} />}
-          title={t('activities.detail.certificate')}
-          subtitle={t('activities.detail.certificateHint')}
-        />
-      )}
       <OrganizerFact activity={activity} />
     </Column>
   );

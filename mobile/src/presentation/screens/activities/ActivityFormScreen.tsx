@@ -99,12 +99,12 @@ function ActivityForm({ activity, source }: ActivityFormProps): ReactNode {
   );
 }
 
-interface ManagedActivityLoaderProps {
+interface ActivityFormLoaderProps {
   activityId: string;
   children(activity: ActivityDetail): ReactNode;
 }
 
-function ManagedActivityLoader({ activityId, children }: ManagedActivityLoaderProps): ReactNode {
+function ActivityFormLoader({ activityId, children }: ActivityFormLoaderProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EditLoader title={t('activities.activity')} query={useActivityQuery(activityId)}>
@@ -118,16 +118,16 @@ export function ActivityFormScreen({ route }: ScreenProps<'ActivityForm'>): Reac
   const { activityId, sourceActivityId } = route.params;
   if (activityId) {
     return (
-      <ManagedActivityLoader activityId={activityId}>
+      <ActivityFormLoader activityId={activityId}>
         {activity => <ActivityForm activity={activity} />}
-      </ManagedActivityLoader>
+      </ActivityFormLoader>
     );
   }
   if (!canCreateActivities(member)) return <RefusalScreen code="forbidden" />;
   if (!sourceActivityId) return <ActivityForm />;
   return (
-    <ManagedActivityLoader activityId={sourceActivityId}>
+    <ActivityFormLoader activityId={sourceActivityId}>
       {source => <ActivityForm source={source} />}
-    </ManagedActivityLoader>
+    </ActivityFormLoader>
   );
 }

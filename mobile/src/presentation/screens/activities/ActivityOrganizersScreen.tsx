@@ -102,7 +102,7 @@ function CoOrganizerRow({
         activity.canManage && (
           <IconButton
             variant="plain"
-            icon="account-remove-outline"
+            icon="minus-circle-outline"
             label={t('activities.organizers.remove', { name })}
             onPress={confirmRemoval}
           />

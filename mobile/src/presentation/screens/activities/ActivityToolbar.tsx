@@ -15,11 +15,13 @@ import {
   useToast,
   useTopInset,
 } from '@presentation/components';
-import { brandColors, spacing } from '@presentation/theme';
+import { brandColors, sizes, spacing } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
 import { appearanceByCategory } from './appearance';
 import { describeDates, describeTimes } from './descriptions';
 import { useManagementMenu } from './management';
+
+export const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
 interface ActivityToolbarProps {
   activity: ActivityDetail;

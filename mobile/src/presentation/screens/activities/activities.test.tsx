@@ -98,7 +98,7 @@ describe('a member', () => {
 
     await openActivity(registrant, await insertActivity(campus, { startAt: activity.startAt }));
 
-    expect(await screen.findByText('Overlaps another registration')).toBeOnTheScreen();
+    expect(await screen.findByText('Overlaps your schedule')).toBeOnTheScreen();
   });
 
   it('opens the calendar file', async () => {
