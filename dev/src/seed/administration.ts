@@ -37,12 +37,34 @@ async function seedCatalogChanges(context: SeedContext): Promise<void> {
   const { members, clock, getSection, getTimestampAt } = context;
   const { api } = members.admin;
   const graduateSection = getSection('Manajemen Strategis');
+  const unit = 'Teknik Informatika';
 
   clock.setTime(getTimestampAt(-6, '09:15'));
   await api.post('/terms', {
     name: 'Semester Pendek',
     startDate: addDays(graduateSection.term.endDate, 15),
     endDate: addDays(graduateSection.term.endDate, 56),
+  });
+
+  clock.setTime(getTimestampAt(-4, '11:30'));
+  await api.post('/courses', { code: 'IF3170', title: 'Kecerdasan Buatan', credits: 3, unit });
+  const { body: duplicateCourse } = await api.post('/courses', {
+    code: 'IF3171',
+    title: 'Inteligensi Buatan',
+    credits: 3,
+    unit,
+  });
+
+  clock.setTime(getTimestampAt(-3, '08:48'));
+  await api.delete(`/courses/${duplicateCourse.id}`);
+
+  clock.setTime(getTimestampAt(-1, '09:27'));
+  await api.patch(`/sections/${graduateSection.id}`, { capacity: 30 });
+
+  clock.setTime(getTimestampAt(-1, '09:31'));
+  await api.post('/enrollments', {
+    sectionId: graduateSection.id,
+    studentId: getCyclicItem(members.otherStudents, 2).id,
   });
 }
 
