@@ -57,7 +57,7 @@ function PendingWritesRow(): ReactNode {
   return (
     <ListRow
       leading={<IconTile icon="cloud-upload-outline" hue="amber" />}
-      title={t('profile.pendingWrites.title')}
+      title={t('pendingWrites.title')}
       subtitle={t(`profile.pendingWrites.${writes.length > 0 ? unsentStatus : 'none'}`)}
       trailing={
         writes.length > 0 ? (

@@ -19,7 +19,6 @@ const en = {
   transcriptDescription: 'Grades, IPS and IPK',
   activityHistoryDescription: 'Attendance and certificates',
   pendingWrites: {
-    title: 'Unsent changes',
     none: 'Everything has been sent',
     waiting: 'Waiting to be sent',
     refused: 'Some need your attention',
@@ -64,7 +63,6 @@ const id: typeof en = {
   transcriptDescription: 'Nilai, IPS, dan IPK',
   activityHistoryDescription: 'Kehadiran dan sertifikat',
   pendingWrites: {
-    title: 'Perubahan belum terkirim',
     none: 'Semua sudah terkirim',
     waiting: 'Menunggu dikirim',
     refused: 'Ada yang perlu Anda periksa',
