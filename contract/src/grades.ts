@@ -4,7 +4,7 @@ import { hasAtMostTwoDecimals, LETTER_GRADES } from './gradeCalculations';
 import { createTextSchema, idSchema, timestampSchema } from './primitives';
 
 export const MAX_GRADE_COMPONENT_COUNT = 30;
-export const MAX_GRADE_ENTRIES_PER_REQUEST = 5000;
+const MAX_GRADE_ENTRIES_PER_REQUEST = 5000;
 
 /** A score or a weight: 0 to 100, with at most two decimal places. */
 export const scoreSchema = z

@@ -45,7 +45,7 @@ test('Next leads down a roster that is longer than the screen', async ({ page, c
 
   await page.getByLabel('UTS score of Ayu Lestari').click();
   for (const score of scores) {
-    await page.keyboard.type(String(score));
+    await page.keyboard.insertText(String(score));
     await pressButton(page, 'Next');
   }
   await pressButton(page, 'Save (30)');

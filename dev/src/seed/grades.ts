@@ -23,15 +23,15 @@ const testScoresByCourseTitle: Record<string, number[]> = {
 
 /** Each student scores near one level in every course. */
 function pickScore(studentName: string, courseTitle: string, componentName: string): number {
-  const level = pickInteger(studentName, 66, 90) + pickInteger(studentName + courseTitle, -9, 3);
+  const level = pickInteger(studentName, 72, 90) + pickInteger(studentName + courseTitle, -9, 3);
   return level + pickInteger(studentName + courseTitle + componentName, -7, 7);
 }
 
-/** `scoredCounts` limits how many students have a score in each component. */
+/** `blankCounts` holds, for each component, the number of students who get no score. */
 async function seedScores(
   { members }: SeedContext,
   { id, courseTitle, lecturer, students }: SeedSection,
-  scoredCounts: number[] = [],
+  blankCounts: number[] = [],
 ): Promise<void> {
   const response = await lecturer.api.put(`/sections/${id}/grade-components`, {
     components: COMPONENTS,
@@ -39,7 +39,7 @@ async function seedScores(
   const components: GradeComponent[] = response.body.items;
   const entries = components.flatMap((component, index) => {
     const testScore = testScoresByCourseTitle[courseTitle]?.[index];
-    return students.slice(0, scoredCounts[index]).map(student => ({
+    return students.slice(blankCounts[index]).map(student => ({
       componentId: component.id,
       studentId: student.id,
       score:
@@ -71,8 +71,5 @@ export async function seedGrades(context: SeedContext): Promise<void> {
     `UPDATE notifications SET read_at = created_at WHERE content ->> 'type' = 'grades_published'`,
   );
   await seedPublishedGrades(context, getSection('Basis Data'), -1);
-
-  const unpublishedSection = getSection('Struktur Data');
-  const studentCount = unpublishedSection.students.length;
-  await seedScores(context, unpublishedSection, [studentCount, studentCount - 2, 21, 0]);
+  await seedScores(context, getSection('Struktur Data'), [0, 1, 0, 5]);
 }

@@ -55,7 +55,7 @@ export const shots: Shot[] = [
   {
     name: 'editor-copy',
     login: 'lecturer',
-    link: editorLink,
+    link: createLink('Basis Data', '/grades/edit'),
     async prepare(page, t): Promise<void> {
       await pressButton(page, t('common.actions.more'));
       await pressButton(page, new RegExp(t('grades.copy.action')));

@@ -5,6 +5,11 @@ import {
   type GradeComponent,
   type GradeEntry,
 } from '@sivitas/contract';
+import { getSectionTitle } from './names';
+
+export function getGradebookTitle({ courseTitle, sectionName }: Gradebook): string {
+  return getSectionTitle({ courseTitle, name: sectionName });
+}
 
 export function getSavedScore(student: GradebookStudent, component: GradeComponent): number | null {
   return student.scoreByComponentId[component.id] ?? null;

@@ -70,15 +70,15 @@ export function getEditedScore(
   return parseScoreDraft(student, component, text).score;
 }
 
+/** Returns null while the student has a blank score, because a partial sum reads as a failure. */
 export function calculateEditedFinalScore(
   student: GradebookStudent,
   components: GradeComponent[],
   texts: DraftTexts,
-): number {
-  return calculateFinalScore(
-    components.map(component => ({
-      ...component,
-      score: getEditedScore(student, component, texts),
-    })),
-  );
+): number | null {
+  const scores = components.map(component => ({
+    ...component,
+    score: getEditedScore(student, component, texts),
+  }));
+  return scores.some(({ score }) => score === null) ? null : calculateFinalScore(scores);
 }

@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { useFieldArray, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { countScoredStudents } from '@core/gradebook';
+import { countScoredStudents, getGradebookTitle } from '@core/gradebook';
 import type { ScreenProps } from '@core/routes';
 import { useGradebookQuery, useSaveComponentsMutation } from '@hooks/grades/gradeQueries';
 import { useUnsavedScores } from '@hooks/grades/useScoreDrafts';
@@ -99,7 +99,7 @@ function WeightProgress({ weightTotal }: { weightTotal: number }): ReactNode {
 
 function ComponentsForm({ gradebook }: { gradebook: Gradebook }): ReactNode {
   const { t } = useTranslation();
-  const { sectionId, courseTitle, sectionName, components, gradesPublished } = gradebook;
+  const { sectionId, components, gradesPublished } = gradebook;
   const saveComponents = useSaveComponentsMutation(sectionId);
   const suggestedComponents = SUGGESTED_COMPONENTS.map(({ nameKey, weightPct }) => ({
     name: t(`grades.form.suggestedNames.${nameKey}`),
@@ -122,7 +122,7 @@ function ComponentsForm({ gradebook }: { gradebook: Gradebook }): ReactNode {
   return (
     <FormScreen
       title={t('grades.components')}
-      subtitle={`${courseTitle} ${sectionName}`}
+      subtitle={getGradebookTitle(gradebook)}
       headerActions={<WeightTotalBadge weightTotal={weightTotal} />}
       submitLabel={t('grades.form.save')}
       successMessage={t('grades.form.saved')}

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { calculateMeanScore, type GradebookStudent, type GradeComponent } from '@sivitas/contract';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getGradebookTitle } from '@core/gradebook';
 import { matchesSearch } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { getEditedScore } from '@core/scoreDrafts';
@@ -64,7 +65,7 @@ function GradeEditor({
   onSelectComponent,
 }: GradeEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { courseTitle, sectionName, components, students, gradesPublished } = gradebook;
+  const { components, students, gradesPublished } = gradebook;
   const component = components.find(({ id }) => id === componentId) ?? components[0];
   const canScore = component !== undefined && students.length > 0;
   const [searchText, setSearchText] = useState('');
@@ -85,7 +86,7 @@ function GradeEditor({
       header={
         <ScreenHeader
           title={t('grades.editor.title')}
-          subtitle={`${courseTitle} ${sectionName}`}
+          subtitle={getGradebookTitle(gradebook)}
           actions={canScore && <ScoreEditorMenu gradebook={gradebook} component={component} />}
         >
           {canScore && (

@@ -7,7 +7,12 @@ import {
 } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { calculateSavedFinalScore, getSavedScore, listFinalScores } from '@core/gradebook';
+import {
+  calculateSavedFinalScore,
+  getGradebookTitle,
+  getSavedScore,
+  listFinalScores,
+} from '@core/gradebook';
 import type { ScreenProps } from '@core/routes';
 import { useFormatter } from '@hooks/useFormatter';
 import {
@@ -55,15 +60,12 @@ function FinalGradeRow({ student, components }: FinalGradeRowProps): ReactNode {
 function GradePreview({ gradebook, query }: GradebookScreenProps): ReactNode {
   const { t } = useTranslation();
   const emptyState = useEmptyGradebookState(gradebook);
-  const { courseTitle, sectionName, components, students, gradesPublished } = gradebook;
+  const { components, students, gradesPublished } = gradebook;
   const hasGrades = components.length > 0 && students.length > 0;
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={t('grades.preview.title')}
-          subtitle={`${courseTitle} ${sectionName}`}
-        />
+        <ScreenHeader title={t('grades.preview.title')} subtitle={getGradebookTitle(gradebook)} />
       }
       footer={hasGrades && !gradesPublished && <PublishButton gradebook={gradebook} />}
     >

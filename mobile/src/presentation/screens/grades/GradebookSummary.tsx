@@ -5,7 +5,8 @@ import { listFinalScores } from '@core/gradebook';
 import { useUnsavedScores } from '@hooks/grades/useScoreDrafts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
-import { Card, Notice, Row, Stat } from '@presentation/components';
+import { Card, Icon, Notice, Row, Stat, Text } from '@presentation/components';
+import { useTheme } from '@presentation/theme';
 import { PublicationBadge } from './GradeBadges';
 
 function UnsavedScoresNotice({ gradebook }: { gradebook: Gradebook }): ReactNode {
@@ -28,23 +29,38 @@ function UnsavedScoresNotice({ gradebook }: { gradebook: Gradebook }): ReactNode
   );
 }
 
-/** The publication status and the class's figures, from saved scores. `children` follow them. */
+interface GradebookSummaryProps {
+  gradebook: Gradebook;
+  /** Makes the card a link to the final grades. */
+  onOpenPreview?(): void;
+  /** Shown under the figures. */
+  children?: ReactNode;
+}
+
+/** The publication status and the class's figures, from saved scores. */
 export function GradebookSummary({
   gradebook,
+  onOpenPreview,
   children,
-}: {
-  gradebook: Gradebook;
-  children?: ReactNode;
-}): ReactNode {
+}: GradebookSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { formatNumber } = useFormatter();
   const meanScore = calculateMeanScore(listFinalScores(gradebook));
   return (
     <>
       <UnsavedScoresNotice gradebook={gradebook} />
-      <Card gap="md">
-        <Row>
+      <Card gap="md" onPress={onOpenPreview}>
+        <Row wrap gap="sm" justify="space-between">
           <PublicationBadge publishedAt={gradebook.publishedAt} />
+          {onOpenPreview && (
+            <Row gap="xs">
+              <Text variant="labelStrong" color={colors.primary}>
+                {t('grades.preview.title')}
+              </Text>
+              <Icon name="chevron-right" color={colors.primary} />
+            </Row>
+          )}
         </Row>
         <Row gap="sm" align="flex-start">
           <Stat

@@ -97,15 +97,12 @@ function GradebookOverview({ gradebook, hue }: OverviewProps): ReactNode {
   }
   return (
     <>
-      <GradebookSummary gradebook={gradebook} />
+      <GradebookSummary
+        gradebook={gradebook}
+        onOpenPreview={() => navigation.navigate('GradePreview', { sectionId })}
+      />
       <ComponentList gradebook={gradebook} hue={hue} />
       <RowCard>
-        <ListRow
-          leading={<IconTile icon="chart-bar" hue={hue} />}
-          title={t('grades.preview.title')}
-          subtitle={t('grades.preview.description')}
-          onPress={() => navigation.navigate('GradePreview', { sectionId })}
-        />
         <ListRow
           leading={<IconTile icon="file-table-outline" hue={hue} />}
           title={t('grades.spreadsheet')}

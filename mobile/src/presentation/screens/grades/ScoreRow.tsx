@@ -61,7 +61,8 @@ export const ScoreRow = memo(function ScoreRow({
           <Text variant="secondary">
             {joinDetails(
               student.memberNumber,
-              t('grades.editor.finalGrade', { finalScore, letter: getLetterGrade(finalScore) }),
+              finalScore !== null &&
+                t('grades.editor.finalGrade', { finalScore, letter: getLetterGrade(finalScore) }),
             )}
           </Text>
         )}
@@ -88,7 +89,7 @@ export const ScoreRow = memo(function ScoreRow({
           selectTextOnFocus
           maxLength={6}
           isInvalid={draft?.issue !== undefined}
-          boxStyle={[styles.box, draft?.isUnsaved && !draft.issue && styles.unsavedBox]}
+          boxStyle={styles.box}
           style={styles.score}
           maxFontSizeMultiplier={1.3}
         />
@@ -108,9 +109,8 @@ export const ScoreRow = memo(function ScoreRow({
   );
 });
 
-const useStyles = createThemedStyles(({ colors, hues }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   box: { width: 100, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
-  unsavedBox: { borderColor: hues.amber.solid },
   score: { fontFamily: fonts.bold, fontSize: typography.heading.fontSize, textAlign: 'center' },
   // It sits on the box's border, so that the row keeps its height while a score is typed.
   unsavedLabel: {
