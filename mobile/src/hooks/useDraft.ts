@@ -1,15 +1,16 @@
 import { useCallback } from 'react';
 import { updateDrafts } from '@store/draftsSlice';
-import { selectDrafts } from '@store/selectors';
-import { useSession } from './auth/useSession';
+import { selectDrafts, selectMemberId } from '@store/selectors';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 /** Returns a function that stores drafts by key. An undefined text removes its draft. */
 export function useUpdateDrafts(): (texts: Record<string, string | undefined>) => void {
   const dispatch = useAppDispatch();
-  const memberId = useSession().member.id;
+  const memberId = useAppSelector(selectMemberId);
   return useCallback(
-    texts => void dispatch(updateDrafts({ memberId, texts })),
+    texts => {
+      if (memberId) dispatch(updateDrafts({ memberId, texts }));
+    },
     [dispatch, memberId],
   );
 }
