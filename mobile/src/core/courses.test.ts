@@ -1,4 +1,9 @@
-import { getCourseInitials, isMeetingInProgress, shiftMeetingEnd } from './courses';
+import {
+  getCourseInitials,
+  isMeetingInProgress,
+  shiftMeetingEnd,
+  sortInProgressFirst,
+} from './courses';
 
 it.each([
   ['Algoritma dan Pemrograman', 'AP'],
@@ -26,4 +31,18 @@ it.each([
   ['23:00', '23:59'],
 ])('ends a 100-minute meeting moved to %s at %s', (newStart, expected) => {
   expect(shiftMeetingEnd({ start: '08:00', end: '09:40' }, newStart)).toBe(expected);
+});
+
+it('lists the section in progress first', () => {
+  const [monday, tuesday] = [1, 2].map(weekday => ({
+    meetings: [{ weekday, start: '08:00', end: '09:40' }],
+  }));
+  const term = { startDate: '2027-02-01', endDate: '2027-05-23' };
+
+  const sections = sortInProgressFirst([monday, tuesday], term, {
+    date: '2027-03-09',
+    time: '09:00',
+  });
+
+  expect(sections).toEqual([tuesday, monday]);
 });

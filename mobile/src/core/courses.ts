@@ -4,6 +4,7 @@ import {
   toMinuteOfDay,
   type CampusTime,
   type Meeting,
+  type Section,
   type Term,
 } from '@sivitas/contract';
 
@@ -39,6 +40,19 @@ export function isMeetingInProgress(
   { date, time }: CampusTime,
 ): boolean {
   return isMeetingHeldOn(meeting, term, date) && meeting.start <= time && time < meeting.end;
+}
+
+export function isSectionInProgress({ meetings }: Section, term: Term, now: CampusTime): boolean {
+  return meetings.some(meeting => isMeetingInProgress(meeting, term, now));
+}
+
+/** Keeps the order of the other sections. */
+export function sortInProgressFirst(sections: Section[], term: Term, now: CampusTime): Section[] {
+  const sectionsInProgress = sections.filter(section => isSectionInProgress(section, term, now));
+  return [
+    ...sectionsInProgress,
+    ...sections.filter(section => !sectionsInProgress.includes(section)),
+  ];
 }
 
 /** The end time that keeps the meeting's duration when it starts at `newStart`, within the day. */

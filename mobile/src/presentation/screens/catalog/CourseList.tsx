@@ -2,7 +2,7 @@ import type { Course } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCoursesQuery } from '@hooks/courses/courseQueries';
-import { Badge, ListRow, QueryList } from '@presentation/components';
+import { ListRow, QueryList } from '@presentation/components';
 import { joinDetails } from '@shared/formatter';
 import { CourseTile } from '../courses/CourseTile';
 
@@ -24,15 +24,12 @@ export function CourseList({ searchText, onSelect }: CourseListProps): ReactNode
         <ListRow
           leading={<CourseTile courseId={course.id} title={course.title} />}
           title={course.title}
-          subtitle={joinDetails(course.code, t('courses.credits', { credits: course.credits }))}
-          trailing={
-            course.activeSectionCount > 0 ? (
-              <Badge
-                hue="green"
-                label={t('catalog.activeSectionCount', { count: course.activeSectionCount })}
-              />
-            ) : undefined
-          }
+          subtitle={joinDetails(
+            course.code,
+            t('courses.credits', { credits: course.credits }),
+            course.activeSectionCount > 0 &&
+              t('catalog.activeSectionCount', { count: course.activeSectionCount }),
+          )}
           onPress={() => onSelect(course)}
         />
       )}

@@ -10,6 +10,7 @@ import {
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
 import {
+  Column,
   IconButton,
   ListRow,
   OnlineButton,
@@ -128,7 +129,9 @@ function CourseSections({ course }: { course: Course }): ReactNode {
           title={course.title}
           subtitle={joinDetails(t('courses.credits', { credits: course.credits }), course.unit)}
           actions={<CourseActions course={course} hasSections={hasSections} />}
-        />
+        >
+          <Column paddingY="xs" />
+        </TintedHeader>
       }
       footer={
         <OnlineButton

@@ -6,6 +6,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@core/apiError';
+import { getSectionTitle } from '@core/names';
 import { useDeleteSectionMutation } from '@hooks/courses/sectionQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import {
@@ -17,7 +18,7 @@ import {
   useToast,
   type IconName,
 } from '@presentation/components';
-import { describeSeats, getSectionTitle } from '../courses/sectionLabels';
+import { describeSeats } from '../courses/sectionLabels';
 
 const CONTENT_ROWS: { field: keyof SectionContentCounts; icon: IconName }[] = [
   { field: 'submissionCount', icon: 'file-upload-outline' },

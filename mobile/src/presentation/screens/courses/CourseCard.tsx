@@ -7,7 +7,7 @@ import {
 } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isMeetingInProgress, sortMeetings } from '@core/courses';
+import { isSectionInProgress, sortMeetings } from '@core/courses';
 import { useSession } from '@hooks/auth/useSession';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
@@ -26,9 +26,7 @@ interface CourseCardProps {
 function StatusBadges({ section, term, due, now }: CourseCardProps): ReactNode {
   const { t } = useTranslation();
   const campusTime = toCampusTime(now, useSession().institution.timezone);
-  const isInProgress = section.meetings.some(meeting =>
-    isMeetingInProgress(meeting, term, campusTime),
-  );
+  const isInProgress = isSectionInProgress(section, term, campusTime);
   const isDueSoon = due && Date.parse(due.nextDueAt) - now.getTime() < DAY_MS;
   return (
     <Column gap="xs" align="flex-end">

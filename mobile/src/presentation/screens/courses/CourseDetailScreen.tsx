@@ -1,6 +1,7 @@
 import type { SectionDetail } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getSectionTitle } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { COURSE_TABS, type CourseTab } from '@core/routes/courses';
 import { useSession } from '@hooks/auth/useSession';
@@ -24,7 +25,7 @@ import { DiscussionTab } from '../discussions/DiscussionTab';
 import { GradesTab } from '../grades/GradesTab';
 import { MaterialsTab } from '../materials/MaterialsTab';
 import { OverviewTab } from './OverviewTab';
-import { describeSection, getSectionTitle } from './sectionLabels';
+import { describeSection } from './sectionLabels';
 
 interface TabContentProps {
   section: SectionDetail;

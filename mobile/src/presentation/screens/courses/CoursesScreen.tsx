@@ -1,6 +1,7 @@
-import type { Section } from '@sivitas/contract';
+import { toCampusTime, type Section } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { sortInProgressFirst } from '@core/courses';
 import { useSession } from '@hooks/auth/useSession';
 import { useDueCountsQuery } from '@hooks/courses/sectionQueries';
 import { useOwnSectionsQuery } from '@hooks/courses/useOwnSectionsQuery';
@@ -29,11 +30,16 @@ function CourseTotals({ sections = [] }: { sections: Section[] | undefined }): R
 export function CoursesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const isStudent = useSession().member.role === 'student';
+  const { member, institution } = useSession();
+  const isStudent = member.role === 'student';
   const now = useNow();
   const termSelection = useTermSelection();
   const { termsQuery, term, selectTerm } = termSelection;
   const sectionsQuery = useOwnSectionsQuery(term);
+  const sections =
+    term &&
+    sectionsQuery.data &&
+    sortInProgressFirst(sectionsQuery.data, term, toCampusTime(now, institution.timezone));
   const dueCounts = useDueCountsQuery().data;
   const hasNoTerm = termsQuery.data !== undefined && !term;
   const previousTerm = term && termsQuery.data?.find(({ startDate }) => startDate < term.startDate);
@@ -63,7 +69,7 @@ export function CoursesScreen(): ReactNode {
           {term && (
             <Row gap="sm">
               <TermPicker {...termSelection} />
-              <CourseTotals sections={sectionsQuery.data} />
+              <CourseTotals sections={sections} />
             </Row>
           )}
         </TabHeader>
@@ -71,7 +77,7 @@ export function CoursesScreen(): ReactNode {
     >
       <QueryList
         query={term ? sectionsQuery : termsQuery}
-        items={hasNoTerm ? [] : sectionsQuery.data}
+        items={hasNoTerm ? [] : sections}
         layout="cards"
         getKey={section => section.id}
         renderItem={section =>

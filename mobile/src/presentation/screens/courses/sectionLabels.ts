@@ -3,11 +3,6 @@ import type { TFunction } from 'i18next';
 import { sortMeetings } from '@core/courses';
 import { joinDetails, type Formatter } from '@shared/formatter';
 
-/** `Basis Data B` */
-export function getSectionTitle({ courseTitle, name }: Section): string {
-  return `${courseTitle} ${name}`;
-}
-
 /** `IF2140 · Class B · 4 SKS` */
 export function describeSection(t: TFunction, { courseCode, name, credits }: Section): string {
   return joinDetails(

@@ -1,12 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getSectionTitle } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { useTermSectionsQuery } from '@hooks/courses/sectionQueries';
 import { useTermSelection } from '@hooks/courses/useTermSelection';
-import { ListRow, QueryList, Screen, ScreenHeader, SearchField } from '@presentation/components';
+import {
+  ListRow,
+  QueryList,
+  Screen,
+  ScreenHeader,
+  SearchField,
+  Text,
+} from '@presentation/components';
 import { joinDetails } from '@shared/formatter';
 import { CourseTile } from '../courses/CourseTile';
-import { getSectionTitle } from '../courses/sectionLabels';
 import { TermPicker } from '../courses/TermPicker';
 import { SeatsBadge } from './SeatsBadge';
 
@@ -34,10 +41,13 @@ export function EnrollmentsScreen({ navigation }: ScreenProps<'Enrollments'>): R
           <ListRow
             leading={<CourseTile courseId={section.courseId} title={section.courseTitle} />}
             title={getSectionTitle(section)}
-            subtitle={joinDetails(section.courseCode, section.lecturerName)}
             trailing={<SeatsBadge section={section} />}
             onPress={() => navigation.navigate('SectionRoster', { sectionId: section.id })}
-          />
+          >
+            <Text variant="secondary" numberOfLines={1}>
+              {joinDetails(section.courseCode, section.lecturerName)}
+            </Text>
+          </ListRow>
         )}
         empty={{
           icon: 'human-male-board',

@@ -2,6 +2,7 @@ import { scheduleConflictDetailsSchema, type ScheduleConflict } from '@sivitas/c
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@core/apiError';
+import { getSectionTitle } from '@core/names';
 import { useFormatter } from '@hooks/useFormatter';
 import { Badge, ListRow, RowCard } from '@presentation/components';
 import { describeMeetingTime } from '../courses/sectionLabels';
@@ -28,7 +29,7 @@ export function ScheduleConflictList({
       {conflicts.map(({ sectionId, courseTitle, sectionName, meeting, studentCount }) => (
         <ListRow
           key={sectionId}
-          title={`${courseTitle} ${sectionName}`}
+          title={getSectionTitle({ courseTitle, name: sectionName })}
           subtitle={describeMeetingTime(formatter, meeting)}
           trailing={
             showsStudentCount && (

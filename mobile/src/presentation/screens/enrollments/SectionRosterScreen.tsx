@@ -1,7 +1,7 @@
 import type { Enrollment, Section } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { matchesSearch } from '@core/names';
+import { getSectionTitle, matchesSearch } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { useSession } from '@hooks/auth/useSession';
 import {
@@ -24,7 +24,6 @@ import {
   useConfirmation,
 } from '@presentation/components';
 import { joinDetails } from '@shared/formatter';
-import { getSectionTitle } from '../courses/sectionLabels';
 import { AddStudentsSheet } from './AddStudentsSheet';
 import { SeatsSummary } from './RosterPreview';
 

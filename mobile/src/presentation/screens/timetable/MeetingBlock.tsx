@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { TimetableEntry } from '@core/timetable';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
@@ -14,12 +15,39 @@ import {
   useTheme,
 } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
-import { describeMeetingTime, getSectionTitle } from '../courses/sectionLabels';
+import { describeMeetingTime } from '../courses/sectionLabels';
 import { getTimeOffset } from './gridMetrics';
 
 const MAX_FONT_SCALE = 1.15;
-const LINE_HEIGHT = typography.tab.lineHeight * MAX_FONT_SCALE;
-const MARKER_AREA_HEIGHT = 14;
+const NON_TEXT_HEIGHT = 17;
+const MAX_TITLE_LINE_COUNT = 4;
+
+interface WrappedWordsProps {
+  text: string;
+  color: string;
+  fontFamily: string;
+  maxHeight: number;
+}
+
+/** A word that is wider than the lane is truncated, where one `Text` would split it across lines. */
+function WrappedWords({ text, color, fontFamily, maxHeight }: WrappedWordsProps): ReactNode {
+  return (
+    <View style={[styles.words, { maxHeight }]}>
+      {text.split(/\s+/).map((word, index) => (
+        <Text
+          key={index}
+          variant="tab"
+          color={color}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={{ fontFamily, maxWidth: '100%' }}
+        >
+          {word}
+        </Text>
+      ))}
+    </View>
+  );
+}
 
 export function MeetingBlock({
   entry,
@@ -28,6 +56,8 @@ export function MeetingBlock({
   entry: TimetableEntry;
   startHour: number;
 }): ReactNode {
+  const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { section, room, laneIndex, laneCount } = entry;
@@ -35,17 +65,18 @@ export function MeetingBlock({
   const top = getTimeOffset(entry.start, startHour);
   const height = Math.max(sizes.touchTarget, getTimeOffset(entry.end, startHour) - top);
 
-  // A lane is narrower than some words. One word per line truncates those instead of splitting them.
-  const lineCount = Math.floor((height - MARKER_AREA_HEIGHT) / LINE_HEIGHT);
-  const titleWords = section.courseTitle.split(/\s+/).slice(0, Math.max(1, lineCount - 1));
-  const textProps = { variant: 'tab', color: text, maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+  const lineHeight = typography.tab.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  const lineCount = Math.floor((height - NON_TEXT_HEIGHT) / lineHeight);
+  // One line is reserved for the room.
+  const titleLineCount = Math.min(MAX_TITLE_LINE_COUNT, Math.max(1, lineCount - 1));
 
   return (
     <Touchable
       aria-label={joinDetails(
-        getSectionTitle(section),
-        describeMeetingTime(formatter, entry),
+        section.courseTitle,
         room,
+        describeMeetingTime(formatter, entry),
+        t('courses.className', { name: section.name }),
       )}
       onPress={() => navigation.navigate('CourseDetail', { sectionId: section.id })}
       style={[
@@ -55,18 +86,18 @@ export function MeetingBlock({
     >
       <View style={[styles.block, { backgroundColor: container }]}>
         <View style={[styles.marker, { backgroundColor: solid }]} />
-        {titleWords.map((word, index) => (
-          <Text key={index} {...textProps} numberOfLines={1} style={styles.title}>
-            {word}
-          </Text>
-        ))}
-        <Text
-          {...textProps}
-          numberOfLines={Math.max(1, lineCount - titleWords.length)}
-          style={styles.room}
-        >
-          {room}
-        </Text>
+        <WrappedWords
+          text={section.courseTitle}
+          color={text}
+          fontFamily={fonts.bold}
+          maxHeight={titleLineCount * lineHeight}
+        />
+        <WrappedWords
+          text={room}
+          color={text}
+          fontFamily={fonts.medium}
+          maxHeight={(lineCount - 1) * lineHeight}
+        />
       </View>
     </Touchable>
   );
@@ -77,12 +108,12 @@ const styles = StyleSheet.create({
   block: {
     flex: 1,
     overflow: 'hidden',
+    gap: spacing.xxs,
     paddingTop: 6,
     paddingLeft: 5,
     paddingRight: spacing.xxs,
     borderRadius: spacing.sm,
   },
-  marker: { width: 18, height: 3, marginBottom: spacing.xs, borderRadius: radius.pill },
-  title: { flexShrink: 0, fontFamily: fonts.bold },
-  room: { marginTop: spacing.xxs, fontFamily: fonts.medium },
+  marker: { width: 18, height: 3, marginBottom: spacing.xxs, borderRadius: radius.pill },
+  words: { flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden', columnGap: 3 },
 });

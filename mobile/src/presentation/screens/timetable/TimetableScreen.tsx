@@ -1,10 +1,12 @@
 import { addDays, getWeekStart, toCampusTime, type CampusTime } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { buildTimetableWeek, findTermOfWeek } from '@core/timetable';
 import { useSession } from '@hooks/auth/useSession';
 import { useOwnSectionsQuery } from '@hooks/courses/useOwnSectionsQuery';
 import { useTermsQuery } from '@hooks/terms/termQueries';
+import { useIsOffline } from '@hooks/useAppStore';
 import { useFormatter } from '@hooks/useFormatter';
 import { useNow } from '@hooks/useNow';
 import {
@@ -19,6 +21,7 @@ import {
   useIsStale,
   type QueryState,
 } from '@presentation/components';
+import { useTheme } from '@presentation/theme';
 import { joinDetails, type Formatter } from '@shared/formatter';
 import { WeekGrid } from './WeekGrid';
 
@@ -35,6 +38,23 @@ function describeWeek({ formatDate }: Formatter, weekStart: string): string {
   return `${formatDate(weekStart, isOneMonth ? 'day' : 'short')} – ${formatDate(weekEnd, 'short')}`;
 }
 
+/** The week's empty grid stands in for its meetings. */
+function LoadingWeek({ weekStart, now }: Pick<WeekProps, 'weekStart' | 'now'>): ReactNode {
+  const { t } = useTranslation();
+  const days = [0, 1, 2, 3, 4].map(index => ({ date: addDays(weekStart, index), entries: [] }));
+  return (
+    <Column fill>
+      <WeekGrid days={days} now={now} />
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        size="large"
+        color={useTheme().colors.primary}
+        style={StyleSheet.absoluteFill}
+      />
+    </Column>
+  );
+}
+
 function Week({ weekStart, now, onSelectWeek }: WeekProps): ReactNode {
   const { t } = useTranslation();
   const termsQuery = useTermsQuery();
@@ -43,8 +63,12 @@ function Week({ weekStart, now, onSelectWeek }: WeekProps): ReactNode {
   const sectionsQuery = useOwnSectionsQuery(term);
   const query: QueryState = term ? sectionsQuery : termsQuery;
   const isStale = useIsStale(query);
+  const isOffline = useIsOffline();
   const days = term ? buildTimetableWeek(sectionsQuery.data ?? [], term, weekStart) : [];
 
+  if (!query.data && !query.error && !isOffline) {
+    return <LoadingWeek weekStart={weekStart} now={now} />;
+  }
   if (days.some(day => day.entries.length > 0)) {
     return (
       <>
@@ -60,7 +84,7 @@ function Week({ weekStart, now, onSelectWeek }: WeekProps): ReactNode {
 
   const nextTerm = term ? undefined : terms.filter(({ startDate }) => startDate > weekStart).at(-1);
   return (
-    <QueryContent query={query} skeleton="cards">
+    <QueryContent query={query}>
       {() => (
         <StateView
           icon="calendar-blank-outline"

@@ -20,7 +20,7 @@ const GRID_MARGINS = HOUR_LABEL_WIDTH + spacing.xs;
 interface WeekGridProps {
   days: TimetableDay[];
   now: CampusTime;
-  onRefresh(): Promise<unknown>;
+  onRefresh?(): Promise<unknown>;
 }
 
 /** A day is as wide as its lanes, so that side-by-side meetings stay readable. */

@@ -3,8 +3,8 @@ const en = {
   search: 'Title, code or unit',
   emptyTitle: 'No courses yet',
   emptyMessage: 'Create a course once, then open its sections each term.',
-  activeSectionCount_one: '{{count}} section',
-  activeSectionCount_other: '{{count}} sections',
+  activeSectionCount_one: '{{count}} section this term',
+  activeSectionCount_other: '{{count}} sections this term',
   sections: 'Sections',
   noSectionsTitle: 'No sections yet',
   noSectionsMessage:
@@ -72,8 +72,8 @@ const id: typeof en = {
   search: 'Nama, kode, atau unit',
   emptyTitle: 'Belum ada mata kuliah',
   emptyMessage: 'Buat mata kuliah sekali, lalu buka kelasnya setiap semester.',
-  activeSectionCount_one: '{{count}} kelas',
-  activeSectionCount_other: '{{count}} kelas',
+  activeSectionCount_one: '{{count}} kelas semester ini',
+  activeSectionCount_other: '{{count}} kelas semester ini',
   sections: 'Kelas',
   noSectionsTitle: 'Belum ada kelas',
   noSectionsMessage:
