@@ -7,6 +7,7 @@ import type { CourseRoutes } from './courses';
 import type { CourseworkRoutes } from './coursework';
 import type { GradeRoutes } from './grades';
 import type { GroupRoutes } from './groups';
+import type { HomeRoutes } from './home';
 import type { ImportRoutes } from './imports';
 import type { MemberRoutes } from './members';
 import type { TermRoutes } from './terms';
@@ -35,6 +36,7 @@ export type Routes = ShellRoutes &
   CourseworkRoutes &
   GradeRoutes &
   GroupRoutes &
+  HomeRoutes &
   ImportRoutes &
   MemberRoutes &
   TermRoutes;

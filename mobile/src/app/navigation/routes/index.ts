@@ -9,6 +9,7 @@ import { courseRoutes } from './courses';
 import { courseworkRoutes } from './coursework';
 import { gradeRoutes } from './grades';
 import { groupRoutes } from './groups';
+import { homeRoutes } from './home';
 import { importRoutes } from './imports';
 import { memberRoutes } from './members';
 import type { RouteDefinitions } from './routeDefinition';
@@ -29,6 +30,7 @@ export const routeDefinitions = {
   ...courseworkRoutes,
   ...gradeRoutes,
   ...groupRoutes,
+  ...homeRoutes,
   ...importRoutes,
   ...memberRoutes,
   ...termRoutes,

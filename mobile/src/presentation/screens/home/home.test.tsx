@@ -1,0 +1,63 @@
+import { getWeekday } from '@sivitas/contract';
+import { insertAssignment } from '@sivitas/server/testing/courseworkFactories';
+import { inviteToGroup } from '@sivitas/server/testing/discussionFactories';
+import {
+  getCampusDate,
+  insertActivity,
+  insertGroup,
+  insertTaughtSection,
+} from '@sivitas/server/testing/factories';
+import { screen } from '@testing-library/react-native';
+import { pressButton } from '@testing/interactions';
+import {
+  createTestCampus,
+  renderApp,
+  restartApp,
+  testStack,
+  waitUntilStored,
+} from '@testing/renderApp';
+
+async function createBusyStudent() {
+  const campus = await createTestCampus();
+  const weekday = getWeekday(getCampusDate(campus, 2));
+  const { student, lecturer, section } = await insertTaughtSection(campus, {
+    meetings: [{ weekday, start: '08:00', end: '09:40', room: 'Gedung B 204' }],
+  });
+  await insertAssignment(campus, { sectionId: section.id, title: 'Normalisasi skema' });
+  await insertActivity(campus, { title: 'Festival Budaya' });
+  const group = await insertGroup(campus, { ownerId: lecturer.id, name: 'Tim Riset' });
+  await inviteToGroup(lecturer, group.id, student);
+  await lecturer.api.post('/announcements', {
+    scope: 'section',
+    scopeId: section.id,
+    title: 'Kuis diundur',
+    body: 'Kuis pindah ke pekan depan.',
+  });
+  return student;
+}
+
+it.each([
+  [/Gedung B 204/, 'CourseDetail'],
+  [/Normalisasi skema/, 'AssignmentDetail'],
+  [/Tim Riset/, 'GroupDetail'],
+  [/Festival Budaya/, 'ActivityDetail'],
+  [/Kuis diundur/, 'AnnouncementDetail'],
+  ['Notifications, 1 unread', 'Notifications'],
+])('the card %s opens %s', async (cardName, routeName) => {
+  await renderApp({ member: await createBusyStudent() });
+
+  await pressButton(cardName);
+
+  expect(await screen.findByTestId(`screen-${routeName}`)).toBeOnTheScreen();
+});
+
+it('renders the cached Home before any response', async () => {
+  const student = await createBusyStudent();
+  const device = await renderApp({ member: student });
+  await waitUntilStored(device, 'Normalisasi skema');
+  await testStack.injectFault(student, { action: 'delay', delayMs: 5000 });
+
+  await restartApp(device);
+
+  expect(screen.getByText('Normalisasi skema')).toBeOnTheScreen();
+});
