@@ -1,8 +1,26 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, type AttendanceMarkInput, type AttendanceStatus } from '@sivitas/contract';
 import { createUploadBody } from './apiClient';
-import { getCampusDate, getTimestamp, insertRow, type Campus, type TestMember } from './factories';
+import {
+  getCampusDate,
+  getTimestamp,
+  insertEnrollment,
+  insertMember,
+  insertRow,
+  type Campus,
+  type TestMember,
+} from './factories';
 import { createPdfFile } from './files';
+
+export async function insertClassmate(
+  campus: Campus,
+  sectionId: string,
+  fullName = 'Bagas Saputra',
+) {
+  const student = await insertMember(campus, { fullName });
+  await insertEnrollment(campus, { sectionId, studentId: student.id });
+  return student;
+}
 
 export function uploadMaterial(
   lecturer: TestMember,
