@@ -29,8 +29,8 @@ interface SampleAssignment {
   title: string;
   description: string;
   dueDayOffset: number;
-  /** The start and end indexes of the section's students who submit. The test student is 0. */
-  submitterRange: [number, number];
+  hasTestStudentSubmitted: boolean;
+  submittedClassmateCount: number;
   scoredCount: number;
 }
 
@@ -41,7 +41,8 @@ const ASSIGNMENTS: SampleAssignment[] = [
     description:
       'Rancang diagram ER untuk perpustakaan kampus, lengkap dengan kunci dan kardinalitas setiap relasi.',
     dueDayOffset: -9,
-    submitterRange: [0, 34],
+    hasTestStudentSubmitted: true,
+    submittedClassmateCount: 33,
     scoredCount: 28,
   },
   {
@@ -50,7 +51,8 @@ const ASSIGNMENTS: SampleAssignment[] = [
     description:
       'Normalisasikan tabel transaksi koperasi pada slide 18 hingga BCNF.\n\nTuliskan setiap ketergantungan fungsional, lalu jelaskan alasan setiap dekomposisi. Kumpulkan satu berkas PDF, paling banyak 4 halaman.',
     dueDayOffset: 0,
-    submitterRange: [3, 9],
+    hasTestStudentSubmitted: false,
+    submittedClassmateCount: 6,
     scoredCount: 0,
   },
   {
@@ -58,7 +60,8 @@ const ASSIGNMENTS: SampleAssignment[] = [
     title: 'Proposal proyek akhir',
     description: 'Jelaskan masalah, calon pengguna, dan rancangan awal basis data proyek Anda.',
     dueDayOffset: 12,
-    submitterRange: [0, 2],
+    hasTestStudentSubmitted: true,
+    submittedClassmateCount: 1,
     scoredCount: 0,
   },
   {
@@ -66,7 +69,8 @@ const ASSIGNMENTS: SampleAssignment[] = [
     title: 'Latihan integral lipat',
     description: 'Kerjakan soal 4.1 sampai 4.8. Foto tulisan tangan boleh, asalkan terbaca jelas.',
     dueDayOffset: 3,
-    submitterRange: [3, 6],
+    hasTestStudentSubmitted: false,
+    submittedClassmateCount: 3,
     scoredCount: 0,
   },
 ];
@@ -77,13 +81,15 @@ function createSampleFile(fileName: string, title: string): TestFile {
 }
 
 async function seedAssignment(context: SeedContext, sample: SampleAssignment): Promise<void> {
-  const { title, description, dueDayOffset, submitterRange, scoredCount } = sample;
-  const { id: sectionId, lecturer, students } = context.getSection(sample.courseTitle);
+  const { title, description, dueDayOffset, scoredCount } = sample;
+  const submitters = context.members.classmates.slice(0, sample.submittedClassmateCount);
+  if (sample.hasTestStudentSubmitted) submitters.unshift(context.members.student);
+  const { id: sectionId, lecturer } = context.getSection(sample.courseTitle);
   const dueAt = context.getTimestampAt(dueDayOffset, '23:59');
   const { id } = await insertAssignment(context.campus, { sectionId, title, description, dueAt });
   const latestOnTimeMs = Math.min(Date.parse(dueAt), context.now.getTime());
 
-  for (const [index, student] of students.slice(...submitterRange).entries()) {
+  for (const [index, student] of submitters.entries()) {
     const fileName = `${student.memberNumber} ${title}.pdf`;
     const isLate = dueDayOffset < 0 && index % 10 === 3;
     const offsetMs = HOUR_MS + pickInteger(fileName, 0, 2400) * MINUTE_MS;

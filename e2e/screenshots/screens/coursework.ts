@@ -24,9 +24,14 @@ function createAssignmentLink(title: string): Shot['link'] {
   };
 }
 
-async function pickMaterial(page: Page, t: TFunction, sizeBytes = 2 * MEGABYTE): Promise<void> {
+async function pickPdf(
+  page: Page,
+  t: TFunction,
+  buttonName: string = t('materials.add'),
+  sizeBytes = 2 * MEGABYTE,
+): Promise<void> {
   const file = createPdfFile({ name: 'Transaksi_dan_indeks.pdf', sizeBytes });
-  await pressButton(page, t('materials.add'));
+  await pressButton(page, buttonName);
   await pickFile(page, new RegExp(t('files.sources.document')), {
     ...file,
     mimeType: PDF_MIME_TYPE,
@@ -56,19 +61,19 @@ export const shots: Shot[] = [
     link: materialsLink,
     prepare: (page, t) => pressButton(page, t('materials.add')),
   },
-  { name: 'material-title', login: 'lecturer', link: materialsLink, prepare: pickMaterial },
+  { name: 'material-title', login: 'lecturer', link: materialsLink, prepare: pickPdf },
   {
     name: 'file-too-large',
     login: 'lecturer',
     link: materialsLink,
-    prepare: (page, t) => pickMaterial(page, t, 25 * MEGABYTE),
+    prepare: (page, t) => pickPdf(page, t, t('materials.add'), 25 * MEGABYTE),
   },
   {
     name: 'upload-progress',
     login: 'lecturer',
     link: materialsLink,
     async prepare(page, t): Promise<void> {
-      await pickMaterial(page, t);
+      await pickPdf(page, t);
       await stallRequests(page);
       await pressButton(page, t('materials.upload'));
       await page.getByText('62%').waitFor();
@@ -79,8 +84,8 @@ export const shots: Shot[] = [
     login: 'lecturer',
     link: materialsLink,
     async prepare(page, t): Promise<void> {
-      await pickMaterial(page, t);
-      await page.route('**/materials', route => route.fulfill({ status: 503 }));
+      await pickPdf(page, t);
+      await page.route('**/materials', route => route.fulfill({ status: 503 }), { times: 1 });
       await pressButton(page, t('materials.upload'));
       await page.getByText(t('files.uploadFailed')).waitFor();
     },
@@ -104,6 +109,17 @@ export const shots: Shot[] = [
     states: ['loading', 'empty', 'error', 'denied'],
   },
   { name: 'assignment-submitted', login: 'student', link: createAssignmentLink('Diagram ER') },
+  {
+    name: 'assignment-late',
+    login: 'organizer',
+    link: createAssignmentLink('Diagram ER'),
+    prepare: (page, t) => pickPdf(page, t, t('assignments.submit')),
+  },
+  {
+    name: 'assignment-unsubmitted',
+    login: 'lecturer',
+    link: createAssignmentLink('Normalisasi skema'),
+  },
   { name: 'assignment-lecturer', login: 'lecturer', link: createAssignmentLink('Diagram ER') },
   {
     name: 'assignment-form',
@@ -130,6 +146,7 @@ export const shots: Shot[] = [
     login: 'lecturer',
     link: attendanceLink,
     async prepare(page, t): Promise<void> {
+      await page.getByText(t('attendance.report')).waitFor();
       await stallRequests(page);
       await pressButton(page, t('attendance.takeToday'));
       for (const [rowIndex, optionIndex] of [0, 0, 1, 0, 2, 3].entries()) {

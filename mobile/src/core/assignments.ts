@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   isPastDue,
   type Assignment,
   type Enrollment,
@@ -6,7 +7,7 @@ import {
   type Submission,
 } from '@sivitas/contract';
 
-export type SubmissionState = 'open' | 'missing' | 'submitted' | 'late';
+export type SubmissionState = 'open' | 'dueSoon' | 'missing' | 'submitted' | 'late';
 
 export const SUBMISSION_FILTERS = ['all', 'unscored', 'unsubmitted', 'late'] as const;
 export type SubmissionFilter = (typeof SUBMISSION_FILTERS)[number];
@@ -22,7 +23,8 @@ export function getSubmissionState(
   now: Date,
 ): SubmissionState {
   if (submission) return submission.late ? 'late' : 'submitted';
-  return isPastDue(assignment, now) ? 'missing' : 'open';
+  if (isPastDue(assignment, now)) return 'missing';
+  return Date.parse(assignment.dueAt) - now.getTime() <= DAY_MS ? 'dueSoon' : 'open';
 }
 
 /** Orders upcoming assignments by the nearest due date, then past ones by the most recent. */

@@ -4,17 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { getSubmissionState } from '@core/assignments';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
-import {
-  Badge,
-  Card,
-  Column,
-  DateTile,
-  Icon,
-  ProgressBar,
-  Row,
-  Text,
-} from '@presentation/components';
+import { Badge, Card, Column, DateTile, Icon, Row, Text } from '@presentation/components';
 import { useCourseHue } from '@presentation/theme';
+import { ClassProgress } from './ClassProgress';
 import { SubmissionBadge } from './SubmissionBadge';
 
 interface AssignmentCardProps {
@@ -34,33 +26,6 @@ function OwnState({ assignment, now }: AssignmentCardProps): ReactNode {
         <Badge hue="indigo" label={t('assignments.scoreValue', { score: formatNumber(score) })} />
       )}
     </Row>
-  );
-}
-
-/** How much of the class has submitted. Students see nothing. */
-export function ClassProgress({
-  section,
-  assignment: { progress },
-}: Omit<AssignmentCardProps, 'now'>): ReactNode {
-  const { t } = useTranslation();
-  const hue = useCourseHue(section.courseId);
-  if (!progress) return null;
-  const { submittedCount, unscoredCount } = progress;
-  return (
-    <Column gap="sm">
-      <ProgressBar hue={hue} fraction={submittedCount / section.enrollmentCount} />
-      <Row gap="sm" justify="space-between" wrap>
-        <Text variant="label">
-          {t('assignments.submittedCount', {
-            submittedCount,
-            studentCount: section.enrollmentCount,
-          })}
-        </Text>
-        {unscoredCount > 0 && (
-          <Badge hue="amber" label={t('assignments.unscoredCount', { unscoredCount })} />
-        )}
-      </Row>
-    </Column>
   );
 }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@hooks/useFormatter';
 import { Card, Column, DateTile, LinkedText, Row, Text } from '@presentation/components';
 import { useCourseHue } from '@presentation/theme';
-import { ClassProgress } from './AssignmentCard';
+import { ClassProgress } from './ClassProgress';
 
 export interface AssignmentProps {
   section: SectionDetail;

@@ -7,6 +7,7 @@ import { useUploadSubmissionMutation } from '@hooks/assignments/assignmentQuerie
 import { useFormatter } from '@hooks/useFormatter';
 import { useNow } from '@hooks/useNow';
 import {
+  FileRow,
   FooterLayout,
   IconTile,
   ListRow,
@@ -16,6 +17,7 @@ import {
   ScrollContent,
   Text,
   TitledBlock,
+  useConfirmation,
   useFilePicker,
   useToast,
   useTransfer,
@@ -25,11 +27,13 @@ import { AssignmentSummary, type AssignmentProps } from './AssignmentSummary';
 import { SubmissionFileRow } from './SubmissionFileRow';
 
 /** Returns a function that asks for a file and submits it. */
-function useSubmitFile({ id: assignmentId, sectionId }: Assignment): () => void {
+function useSubmitFile(assignment: Assignment): () => void {
+  const { id: assignmentId, sectionId } = assignment;
   const { t } = useTranslation();
   const uploadSubmission = useUploadSubmissionMutation(sectionId);
   const { pickAttachment } = useFilePicker();
   const runTransfer = useTransfer();
+  const showConfirmation = useConfirmation();
   const { showSuccess } = useToast();
 
   function uploadFile(file: LocalFile): void {
@@ -43,7 +47,25 @@ function useSubmitFile({ id: assignmentId, sectionId }: Assignment): () => void 
     });
   }
 
-  return () => pickAttachment(uploadFile);
+  function confirmLateUpload(file: LocalFile): void {
+    showConfirmation({
+      icon: 'clock-alert-outline',
+      tone: 'warning',
+      title: t('assignments.lateTitle'),
+      message: t('assignments.lateMessage'),
+      details: (
+        <RowCard>
+          <FileRow file={{ ...file, fileName: file.name }} />
+        </RowCard>
+      ),
+      action: { label: t('assignments.submitLate'), onConfirm: () => uploadFile(file) },
+    });
+  }
+
+  return () =>
+    pickAttachment(file =>
+      isPastDue(assignment, new Date()) ? confirmLateUpload(file) : uploadFile(file),
+    );
 }
 
 function OwnSubmission({ submission }: { submission: Submission | null }): ReactNode {

@@ -5,6 +5,7 @@ import { Badge, type BadgeProps } from '@presentation/components';
 
 const appearanceByState: Record<SubmissionState, Omit<BadgeProps, 'label'>> = {
   open: { hue: 'gray', icon: 'circle-outline' },
+  dueSoon: { hue: 'orange', icon: 'timer-sand' },
   missing: { hue: 'rose', icon: 'alert-circle-outline' },
   submitted: { hue: 'green', icon: 'check' },
   late: { hue: 'amber', icon: 'clock-alert-outline' },

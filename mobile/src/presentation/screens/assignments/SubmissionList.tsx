@@ -1,8 +1,8 @@
+import { isPastDue } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   filterSubmissions,
-  getSubmissionState,
   joinRosterWithSubmissions,
   SUBMISSION_FILTERS,
   type StudentSubmission,
@@ -23,9 +23,10 @@ function SubmissionRow({ assignment, student, submission, now }: SubmissionRowPr
   const { t } = useTranslation();
   const { formatNumber, formatRelativeTime } = useFormatter();
   const navigation = useAppNavigation();
-  const badge = <SubmissionBadge state={getSubmissionState(assignment, submission, now)} />;
-  if (!submission)
+  if (!submission) {
+    const badge = <SubmissionBadge state={isPastDue(assignment, now) ? 'missing' : 'open'} />;
     return <MemberRow member={student} subtitle={student.memberNumber} trailing={badge} />;
+  }
 
   const { assignmentId, studentId, score } = submission;
   return (
@@ -47,7 +48,11 @@ function SubmissionRow({ assignment, student, submission, now }: SubmissionRowPr
         })
       }
     >
-      {submission.late && <Row paddingY="xs">{badge}</Row>}
+      {submission.late && (
+        <Row paddingY="xs">
+          <SubmissionBadge state="late" />
+        </Row>
+      )}
     </MemberRow>
   );
 }

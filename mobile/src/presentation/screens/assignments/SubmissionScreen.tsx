@@ -8,8 +8,9 @@ import {
   useScoreSubmissionMutation,
   useSubmissionsQuery,
 } from '@hooks/assignments/assignmentQueries';
-import { useRosterQuery } from '@hooks/courses/sectionQueries';
+import { useRosterQuery, useSectionQuery } from '@hooks/courses/sectionQueries';
 import {
+  Card,
   FormNumberField,
   FormScreen,
   MemberRow,
@@ -18,16 +19,23 @@ import {
   useValidatedForm,
 } from '@presentation/components';
 import type { AssignmentProps } from './AssignmentSummary';
+import { ClassProgress } from './ClassProgress';
 import { SubmissionFileRow } from './SubmissionFileRow';
 
-interface ScoreFormProps extends Pick<AssignmentProps, 'assignment'> {
+interface ScoreFormProps extends AssignmentProps {
   student: MemberSummary;
   submission: Submission;
   /** Undefined when no other submission needs a score. */
   onShowNext: (() => void) | undefined;
 }
 
-function ScoreForm({ assignment, student, submission, onShowNext }: ScoreFormProps): ReactNode {
+function ScoreForm({
+  section,
+  assignment,
+  student,
+  submission,
+  onShowNext,
+}: ScoreFormProps): ReactNode {
   const { t } = useTranslation();
   const scoreSubmission = useScoreSubmissionMutation(assignment.sectionId);
   const form = useValidatedForm(submissionUpdateSchema, { score: submission.score });
@@ -49,11 +57,16 @@ function ScoreForm({ assignment, student, submission, onShowNext }: ScoreFormPro
         control={form.control}
         name="score"
         label={t('assignments.score')}
-        hint={t('assignments.scoreHint')}
+        hint={t(
+          section.gradesPublished ? 'assignments.publishedScoreHint' : 'assignments.scoreHint',
+        )}
         placeholder="0 – 100"
         allowsDecimals
         selectTextOnFocus
       />
+      <Card>
+        <ClassProgress section={section} assignment={assignment} />
+      </Card>
     </FormScreen>
   );
 }
@@ -61,18 +74,19 @@ function ScoreForm({ assignment, student, submission, onShowNext }: ScoreFormPro
 export function SubmissionScreen({ route, navigation }: ScreenProps<'Submission'>): ReactNode {
   const { t } = useTranslation();
   const { sectionId, assignmentId, studentId } = route.params;
+  const sectionQuery = useSectionQuery(sectionId);
   const rosterQuery = useRosterQuery(sectionId);
   const assignmentsQuery = useAssignmentsQuery(sectionId);
   const submissionsQuery = useSubmissionsQuery(sectionId, assignmentId);
   const assignment = assignmentsQuery.data?.find(({ id }) => id === assignmentId);
   const rows = joinRosterWithSubmissions(rosterQuery.data ?? [], submissionsQuery.data ?? []);
   const row = rows.find(({ student }) => student.id === studentId);
-  if (!assignment || !row?.submission) {
+  if (!sectionQuery.data || !assignment || !row?.submission) {
     return (
       <MissingRecordScreen
         title={t('assignments.submission')}
         skeleton="form"
-        queries={[rosterQuery, assignmentsQuery, submissionsQuery]}
+        queries={[sectionQuery, rosterQuery, assignmentsQuery, submissionsQuery]}
       />
     );
   }
@@ -81,6 +95,7 @@ export function SubmissionScreen({ route, navigation }: ScreenProps<'Submission'
   return (
     <ScoreForm
       key={row.submission.id}
+      section={sectionQuery.data}
       assignment={assignment}
       student={row.student}
       submission={row.submission}

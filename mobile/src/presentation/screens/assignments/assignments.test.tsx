@@ -38,6 +38,7 @@ describe('a student', () => {
     const device = await renderApp({ member: student, link });
 
     await attachPdf(device, 'Submit a file', 'jawaban.pdf');
+    await pressButton('Submit');
 
     expect(
       await screen.findByRole('button', { name: /jawaban\.pdf.*Submitted late/ }),

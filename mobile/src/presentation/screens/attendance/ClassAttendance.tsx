@@ -21,6 +21,7 @@ import {
   QueryList,
   Row,
   Stat,
+  Text,
 } from '@presentation/components';
 import { spacing, useCourseHue } from '@presentation/theme';
 import { OpenSessionButtons } from './OpenSessionButtons';
@@ -39,7 +40,13 @@ function ClassSummary({
   const totals = useAttendanceTotalsQuery(sectionId).data;
   const lowRateCount = totals?.filter(total => isAttendanceRateLow(total.ratePct)).length;
   return (
-    <Card onPress={() => navigation.navigate('AttendanceReport', { sectionId })}>
+    <Card gap="sm" onPress={() => navigation.navigate('AttendanceReport', { sectionId })}>
+      <Row>
+        <Text variant="bodyStrong" fill>
+          {t('attendance.report')}
+        </Text>
+        <Icon name="chevron-right" />
+      </Row>
       <Row gap="sm">
         <Stat
           value={formatRate(calculateAttendanceRatePct(sumCounts(sessions)))}
@@ -47,9 +54,8 @@ function ClassSummary({
         />
         <Stat
           value={String(lowRateCount ?? '–')}
-          label={t('attendance.underMinimum', { minimum: MIN_ATTENDANCE_RATE_PCT })}
+          label={t('attendance.studentsUnderMinimum', { minimum: MIN_ATTENDANCE_RATE_PCT })}
         />
-        <Icon name="chevron-right" />
       </Row>
     </Card>
   );

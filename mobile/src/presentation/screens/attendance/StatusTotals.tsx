@@ -22,13 +22,8 @@ export function StatusTotals({ counts }: { counts: AttendanceCounts }): ReactNod
             role="img"
             aria-label={`${label}: ${counts[status]}`}
             padding="sm"
-            // A tile grows from its label's width, so that "Terlambat" fits a narrow phone.
-            style={{
-              flexGrow: 1,
-              minWidth: 64,
-              borderRadius: radius.tile,
-              backgroundColor: container,
-            }}
+            fill
+            style={{ borderRadius: radius.tile, backgroundColor: container }}
           >
             <Row justify="space-between">
               <Text variant="title" color={text} maxFontSizeMultiplier={1.3}>
@@ -36,7 +31,7 @@ export function StatusTotals({ counts }: { counts: AttendanceCounts }): ReactNod
               </Text>
               <Icon name={icon} size={16} color={text} />
             </Row>
-            <Text variant="caption" color={text} maxFontSizeMultiplier={1.2}>
+            <Text variant="tab" color={text} numberOfLines={1} adjustsFontSizeToFit>
               {label}
             </Text>
           </Column>

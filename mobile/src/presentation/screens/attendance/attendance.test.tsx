@@ -43,6 +43,12 @@ function waitUntilSynced() {
   return waitFor(() => expect(screen.queryAllByText('pending')).toHaveLength(0));
 }
 
+function countIdempotencyKeys(sessionId) {
+  return testStack.database.execute('SELECT FROM attendance_mark_keys WHERE session_id = $1', [
+    sessionId,
+  ]);
+}
+
 describe('offline', () => {
   it('marks made offline arrive exactly once after a restart and lost responses', async () => {
     const { lecturer, section, link } = await createClass();
@@ -66,6 +72,7 @@ describe('offline', () => {
     await waitUntilSynced();
     const { body } = await lecturer.api.get(`/sections/${section.id}/attendance/sessions`);
     expect(body.items).toMatchObject([{ counts: { present: 1, late: 1, excused: 0, absent: 0 } }]);
+    expect(await countIdempotencyKeys(body.items[0].id)).toBe(2);
   });
 
   it("shows a recent session's marks although only the course was opened", async () => {

@@ -5,6 +5,7 @@ const en = {
   dueAtTime: 'Due at {{time}}',
   states: {
     open: 'Not submitted',
+    dueSoon: 'Not submitted yet',
     missing: 'Missing',
     submitted: 'Submitted',
     late: 'Submitted late',
@@ -37,6 +38,9 @@ const en = {
   uploaded: 'Your work is submitted',
   replaceNotice: 'You can replace your file until the due date.',
   lateNotice: 'The due date has passed. You can still submit once, and it will be marked late.',
+  lateTitle: 'Submit this file?',
+  lateMessage: 'It will be marked late, and you cannot replace it afterwards.',
+  submitLate: 'Submit',
   closedNotice: 'The due date has passed, so this file can no longer be replaced.',
 
   filters: {
@@ -57,6 +61,7 @@ const en = {
   addScore: 'Add score',
   scoreValue: 'Score {{score}}',
   scoreHint: 'The student sees it once grades are published.',
+  publishedScoreHint: 'Grades are published, so the student sees it right away.',
   saveScore: 'Save score',
   saveAndNext: 'Save and go to next',
   scoreSaved: 'Score saved',
@@ -69,6 +74,7 @@ const id: typeof en = {
   dueAtTime: 'Tenggat pukul {{time}}',
   states: {
     open: 'Belum dikumpulkan',
+    dueSoon: 'Belum dikumpulkan',
     missing: 'Terlewat',
     submitted: 'Dikumpulkan',
     late: 'Terlambat',
@@ -103,6 +109,9 @@ const id: typeof en = {
   replaceNotice: 'Berkas dapat diganti hingga tenggat.',
   lateNotice:
     'Tenggat sudah lewat. Anda masih bisa mengumpulkan satu kali, dengan tanda terlambat.',
+  lateTitle: 'Kumpulkan berkas ini?',
+  lateMessage: 'Berkas akan ditandai terlambat dan tidak dapat diganti lagi.',
+  submitLate: 'Kumpulkan',
   closedNotice: 'Tenggat sudah lewat, jadi berkas ini tidak dapat diganti lagi.',
 
   filters: {
@@ -123,6 +132,7 @@ const id: typeof en = {
   addScore: 'Beri nilai',
   scoreValue: 'Nilai {{score}}',
   scoreHint: 'Mahasiswa melihatnya setelah nilai diterbitkan.',
+  publishedScoreHint: 'Nilai sudah diterbitkan, jadi mahasiswa langsung melihatnya.',
   saveScore: 'Simpan nilai',
   saveAndNext: 'Simpan dan lanjut',
   scoreSaved: 'Nilai disimpan',
