@@ -1,22 +1,8 @@
-import { signInAtProvider } from '@sivitas/dev/testing/providerSignIn';
 import { insertMember, insertTerm } from '@sivitas/server/testing/factories';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '@testing/interactions';
-import { createTestCampus, renderApp, restartApp, testStack } from '@testing/renderApp';
-
-/** Returns the link with which the browser comes back to the app. */
-async function signInInBrowser(device, campus, email) {
-  const urlCount = device.openedUrls.length;
-  await fillField('Institution domain', campus.institution.ssoDomain);
-  await pressButton('Continue');
-  await waitFor(() => expect(device.openedUrls).toHaveLength(urlCount + 1));
-  return signInAtProvider(device.openedUrls.at(-1), email, testStack.sendRequest);
-}
-
-async function completeSignIn(device, campus, email) {
-  const callbackUrl = await signInInBrowser(device, campus, email);
-  await act(() => device.receiveLink(callbackUrl));
-}
+import { createTestCampus, renderApp, restartApp } from '@testing/renderApp';
+import { completeSignIn, signInInBrowser } from '@testing/signIn';
 
 it('opens Home for a registered member', async () => {
   const campus = await createTestCampus();
