@@ -73,7 +73,7 @@ export async function seedDiscussions(context: SeedContext): Promise<void> {
         ],
         [
           organizer,
-          'Biasanya versi lama masih berjalan. Ikuti panduan di https://lab.nusantara.example/postgresql',
+          'Biasanya versi lama masih berjalan. Ikuti panduan di https://lab.nusantara.example/pg',
         ],
         [student, 'Berhasil, terima kasih Raka!'],
       ],

@@ -55,6 +55,11 @@ async function seedProjectGroup(context: SeedContext): Promise<void> {
     groupId,
     createPdfFile({ name: 'Draf laporan bab 1.pdf', sizeBytes: 186_000 }),
   );
+  await student.api.post('/announcements', {
+    ...scope,
+    title: 'Asistensi tugas besar pekan depan',
+    body: 'Bu Sri meminta ERD dan hasil normalisasi dibawa saat asistensi. Unggah bagian masing-masing di tab Berkas.',
+  });
   await inviteToGroup(student, groupId, getCyclicItem(classmates, 6));
 }
 
@@ -75,7 +80,7 @@ export async function seedGroups(context: SeedContext): Promise<void> {
 
   const committeeId = await seedGroup(
     context,
-    'Panitia Dies Natalis',
+    'Panitia Pekan Ilmiah',
     organizer,
     classmates.slice(14, 25),
   );

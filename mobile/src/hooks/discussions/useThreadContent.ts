@@ -34,22 +34,25 @@ export function useThreadContent(reference: ThreadReference): ThreadContent {
   const writes = usePendingWrites();
   const { member } = useSession();
   const queuedThread = listQueuedThreads(writes, scopeId, member).find(({ id }) => id === threadId);
+  // Polling a thread that failed to load would replace its error with a skeleton each time.
+  const isCached = queryClient.getQueryData(getThreadKey(reference)) !== undefined;
+  const refetchInterval = isCached ? POLL_INTERVAL_MS : undefined;
 
   const threadQuery = useApiQuery({
     queryKey: getThreadKey(reference),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval,
     fetchData: queuedThread ? undefined : http => getThread(http, threadId),
   });
   const postsQuery = usePagedQuery({
     queryKey: getPostsKey(reference),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval,
     fetchPage: queuedThread
       ? undefined
       : (http, pageRequest) => listPosts(http, threadId, { ...pageRequest, order: 'newest' }),
   });
   const firstPostQuery = useApiQuery({
     queryKey: [...getPostsKey(reference), 'first'],
-    fetchData: postsQuery.hasNextPage ? http => listPosts(http, threadId, { limit: 1 }) : undefined,
+    fetchData: queuedThread ? undefined : http => listPosts(http, threadId, { limit: 1 }),
   });
 
   const thread = queuedThread ?? threadQuery.data ?? findListedThread(queryClient, reference);
@@ -61,5 +64,12 @@ export function useThreadContent(reference: ThreadReference): ThreadContent {
       : undefined,
   });
   const hasContent = postsQuery.data !== undefined || entries.length > 0 || queuedThread;
-  return { thread, threadQuery, postsQuery, entries: hasContent ? entries : undefined };
+  // A first post that is added above rows already on screen would start out of view.
+  const isFirstPostLoading = postsQuery.hasNextPage && firstPostQuery.isLoading;
+  return {
+    thread,
+    threadQuery,
+    postsQuery,
+    entries: hasContent && !isFirstPostLoading ? entries : undefined,
+  };
 }

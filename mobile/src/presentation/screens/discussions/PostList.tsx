@@ -34,12 +34,13 @@ export function PostList({
   const list = useRef<FlashListRef<ThreadEntry>>(null);
   const { data, error, dataUpdatedAt, refetch } = query;
   const lastEntry = entries?.at(-1);
-  const lastQueuedId = lastEntry?.type === 'queuedPost' ? lastEntry.id : undefined;
+  const lastQueuedWrite = lastEntry?.type === 'queuedPost' ? lastEntry.write : undefined;
   const isMissingPosts = query.isEnabled && !data && (isOffline || error !== null);
 
+  // Shows the member's reply when it is queued, and again if it is refused.
   useEffect(() => {
-    if (lastQueuedId) list.current?.scrollToEnd({ animated: false });
-  }, [lastQueuedId]);
+    if (lastQueuedWrite) list.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedWrite]);
 
   function renderEntry(entry: ThreadEntry): ReactNode {
     switch (entry.type) {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useInviteMemberMutation } from '@hooks/groups/groupQueries';
-import { Badge, MemberPickerSheet, Notice } from '@presentation/components';
+import { Badge, MemberPickerSheet, Notice, Text } from '@presentation/components';
 import { useTheme } from '@presentation/theme';
 import { describeFailure } from '@shared/failureMessages';
 
@@ -48,7 +48,11 @@ export function InviteSheet({
       onSelect={inviteMember}
       onClose={onClose}
     >
-      {failure && <Notice tone="error" {...failure} />}
+      {failure ? (
+        <Notice tone="error" {...failure} />
+      ) : (
+        <Text variant="secondary">{t('groups.inviteHint')}</Text>
+      )}
     </MemberPickerSheet>
   );
 }

@@ -57,7 +57,7 @@ export function DiscardWriteButton({
     <Button
       fill={fill}
       variant="neutral"
-      size="small"
+      size={fill ? 'small' : 'medium'}
       label={t('common.actions.discard')}
       onPress={confirmDiscard}
     />
