@@ -14,16 +14,23 @@ interface ActivityCardProps {
   onPress(): void;
 }
 
-function CardTitle({ activity }: { activity: Activity }): ReactNode {
+function CardTitle({
+  activity,
+  showsDate,
+}: {
+  activity: Activity;
+  showsDate?: boolean;
+}): ReactNode {
   const { formatDate, formatTime } = useFormatter();
   const { title, startAt, place } = activity;
+  const day = formatDate(startAt, showsDate ? 'weekdayShort' : 'weekdayAbbreviation');
   return (
     <Column gap="xxs">
       <Text variant="bodyStrong" numberOfLines={2}>
         {title}
       </Text>
       <Text variant="secondary" numberOfLines={1}>
-        {joinDetails(`${formatDate(startAt, 'weekdayAbbreviation')} ${formatTime(startAt)}`, place)}
+        {joinDetails(`${day} ${formatTime(startAt)}`, place)}
       </Text>
     </Column>
   );
@@ -69,17 +76,19 @@ export function ActivityCard({ activity, onPress }: ActivityCardProps): ReactNod
     <Card padding="md" onPress={onPress}>
       <Row gap="md">
         <ActivityArt category={category} posterUrl={posterUrl} style={styles.thumbnail}>
-          <Column fill align="center" justify="center" style={posterUrl !== null && styles.scrim}>
-            <Text variant="badge" color={brandColors.onHero} maxFontSizeMultiplier={1.3}>
-              {formatDate(startAt, 'monthAbbreviation').toUpperCase()}
-            </Text>
-            <Text variant="headline" color={brandColors.onHero} maxFontSizeMultiplier={1.3}>
-              {formatDate(startAt, 'day')}
-            </Text>
-          </Column>
+          {posterUrl === null && (
+            <Column fill align="center" justify="center">
+              <Text variant="badge" color={brandColors.onHero} maxFontSizeMultiplier={1.3}>
+                {formatDate(startAt, 'monthAbbreviation').toUpperCase()}
+              </Text>
+              <Text variant="headline" color={brandColors.onHero} maxFontSizeMultiplier={1.3}>
+                {formatDate(startAt, 'day')}
+              </Text>
+            </Column>
+          )}
         </ActivityArt>
         <Column fill gap="sm">
-          <CardTitle activity={activity} />
+          <CardTitle activity={activity} showsDate={posterUrl !== null} />
           <Row>
             <SeatBadge activity={activity} />
           </Row>
@@ -92,5 +101,4 @@ export function ActivityCard({ activity, onPress }: ActivityCardProps): ReactNod
 const styles = StyleSheet.create({
   banner: { height: 112 },
   thumbnail: { width: 74, height: 74, borderRadius: radius.tile },
-  scrim: { backgroundColor: brandColors.scrim },
 });

@@ -11,7 +11,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { Button, Column, Icon, Notice, OnlineButton, Row, Text } from '@presentation/components';
 import { spacing, useTheme } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
-import { describeRegistrationCount } from './descriptions';
+import { describeTurnout } from './descriptions';
 import { SeatBar } from './indicators';
 import { useStatusConfirmation } from './management';
 import { RegistrationButton } from './RegistrationButton';
@@ -49,7 +49,7 @@ function SeatSummary({ activity, now }: ActivityFooterProps): ReactNode {
           {hasSeat && <Icon name="check-circle" color={hues.green.solid} />}
           <Text variant="bodyStrong">{describeSeatState(t, activity, now)}</Text>
         </Row>
-        <Text variant="secondary">{describeRegistrationCount(t, activity)}</Text>
+        <Text variant="secondary">{describeTurnout(t, activity)}</Text>
       </Row>
       <SeatBar activity={activity} />
     </Column>

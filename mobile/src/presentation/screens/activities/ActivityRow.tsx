@@ -1,5 +1,4 @@
 import type { Activity } from '@sivitas/contract';
-import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@hooks/useAppNavigation';
@@ -7,7 +6,7 @@ import { useFormatter } from '@hooks/useFormatter';
 import { DateTile, ListRow } from '@presentation/components';
 import { joinDetails } from '@shared/formatter';
 import { appearanceByCategory } from './appearance';
-import { describeRegistrationCount } from './descriptions';
+import { describeTurnout } from './descriptions';
 import { RegistrationBadge, StatusBadge } from './indicators';
 
 interface ActivityRowProps {
@@ -33,13 +32,6 @@ export function ActivityRow({ activity }: ActivityRowProps): ReactNode {
   );
 }
 
-function describeTurnout(t: TFunction, activity: Activity): string {
-  const { status, checkInCount, registrationCount } = activity;
-  if (status === 'draft') return t('activities.detail.draftNotice');
-  if (checkInCount) return t('activities.seats.attended', { checkInCount, registrationCount });
-  return describeRegistrationCount(t, activity);
-}
-
 export function OrganizedActivityRow({ activity }: { activity: Activity }): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -48,7 +40,11 @@ export function OrganizedActivityRow({ activity }: { activity: Activity }): Reac
     <ListRow
       leading={<DateTile date={activity.startAt} hue={hue} />}
       title={activity.title}
-      subtitle={describeTurnout(t, activity)}
+      subtitle={
+        activity.status === 'draft'
+          ? t('activities.detail.draftNotice')
+          : describeTurnout(t, activity)
+      }
       trailing={<StatusBadge status={activity.status} />}
       onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
     />

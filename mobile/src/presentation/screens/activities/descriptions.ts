@@ -2,10 +2,9 @@ import type { Activity } from '@sivitas/contract';
 import type { TFunction } from 'i18next';
 import type { Formatter } from '@shared/formatter';
 
-export function describeRegistrationCount(
-  t: TFunction,
-  { registrationCount, capacity }: Activity,
-): string {
+export function describeTurnout(t: TFunction, activity: Activity): string {
+  const { registrationCount, checkInCount, capacity } = activity;
+  if (checkInCount) return t('activities.seats.attended', { checkInCount, registrationCount });
   return capacity === null
     ? t('activities.seats.registered', { registrationCount })
     : t('activities.seats.registeredOf', { registrationCount, capacity });
