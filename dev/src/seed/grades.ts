@@ -66,7 +66,10 @@ export async function seedGrades(context: SeedContext): Promise<void> {
   for (const section of sections.filter(({ term }) => !term.isActive)) {
     await seedPublishedGrades(context, section, countDaysBetween(today, section.term.endDate) + 7);
   }
-  // Students have long since read the notifications of past terms.
+  // The notifications of past terms have already been emailed and read.
+  await campus.database.execute(
+    `DELETE FROM email_outbox WHERE notice ->> 'type' = 'grades_published'`,
+  );
   await campus.database.execute(
     `UPDATE notifications SET read_at = created_at WHERE content ->> 'type' = 'grades_published'`,
   );
