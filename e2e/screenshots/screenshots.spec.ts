@@ -1,8 +1,7 @@
-import { readdirSync } from 'node:fs';
-import { basename, join } from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '../support/fixtures';
 import { signInTestLogin } from './sampleSession';
+import { loadShots } from './shot';
 import { ShotRecorder } from './shotRecorder';
 import { contentVariants, stateVariants } from './variants';
 
@@ -53,14 +52,10 @@ async function captureShot(page, stack, shot) {
   return violations;
 }
 
-for (const fileName of readdirSync(join(import.meta.dirname, 'screens'))) {
-  const { shots } = await import(`./screens/${fileName}`);
-  for (const shot of shots) {
-    const name = `${basename(fileName, '.ts')}/${shot.name}`;
-    test(name, async ({ page, stack }) => {
-      const accessibilityViolations = await captureShot(page, stack, { ...shot, name });
+for (const shot of await loadShots()) {
+  test(shot.name, async ({ page, stack }) => {
+    const accessibilityViolations = await captureShot(page, stack, shot);
 
-      expect(accessibilityViolations).toEqual([]);
-    });
-  }
+    expect(accessibilityViolations).toEqual([]);
+  });
 }

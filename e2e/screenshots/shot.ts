@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
 import type { Page } from '@playwright/test';
 import type { TestLoginName } from '@sivitas/dev/testLogins';
 import type { ApiClient } from '@sivitas/server/testing/apiClient';
@@ -24,4 +26,15 @@ export async function findItemId(api: ApiClient, path: string, text: string): Pr
   const item = items.find(candidate => JSON.stringify(candidate).includes(text));
   if (!item) throw new Error(`no item of ${path} contains "${text}"`);
   return item.id;
+}
+
+/** Every shot in screens/, named `<file>/<shot>`. */
+export async function loadShots(): Promise<Shot[]> {
+  const allShots: Shot[] = [];
+  for (const fileName of readdirSync(join(import.meta.dirname, 'screens'))) {
+    const { shots }: { shots: Shot[] } = await import(`./screens/${fileName}`);
+    const area = basename(fileName, '.ts');
+    allShots.push(...shots.map(shot => ({ ...shot, name: `${area}/${shot.name}` })));
+  }
+  return allShots;
 }
