@@ -48,6 +48,8 @@ async function main(): Promise<void> {
     storageDirectory: join(REPOSITORY_ROOT, '.storage', getDatabaseName(databaseUrl)),
     apiPort: Number(PORT),
     oidcPort: Number(OIDC_PORT),
+    publicUrl: process.env.API_PROXY_URL,
+    oidcUrl: process.env.OIDC_PROXY_URL,
     loadPreviewBundle,
   }).catch(explainBusyPort);
   console.log('Preparing the sample campus and the preview. The first start takes about a minute.');

@@ -22,6 +22,9 @@ interface StackOptions {
   /** 0 selects a free port. */
   apiPort: number;
   oidcPort: number;
+  /** The addresses of proxies in front of those two ports, if any. */
+  publicUrl?: string;
+  oidcUrl?: string;
   clock?: Clock;
   loadPreviewBundle: LoadBundle;
 }
@@ -44,8 +47,12 @@ export async function startStack(options: StackOptions): Promise<Stack> {
       isReady ? site.fetch(request, bindings) : new Response(null, { status: 503 }),
     { port: options.apiPort, host: '127.0.0.1' },
   );
-  const apiUrl = `http://localhost:${listener.port}`;
-  const provider = await startOidcProvider({ port: options.oidcPort, apiUrl });
+  const apiUrl = options.publicUrl ?? `http://localhost:${listener.port}`;
+  const provider = await startOidcProvider({
+    port: options.oidcPort,
+    issuer: options.oidcUrl,
+    apiUrl,
+  });
   const smtpServer = await startSmtpServer({ port: 0 });
 
   const previewRedirectUris = PREVIEW_PATHS.map(path => `${apiUrl}${path}/auth/callback`);

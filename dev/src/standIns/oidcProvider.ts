@@ -7,6 +7,7 @@ import type { SsoSettings } from '@sivitas/server/infrastructure/sso/settings';
 import { Hono } from 'hono';
 import Provider, { type Configuration } from 'oidc-provider';
 import { renderLoginPage } from './loginPage';
+import { createMemoryAdapter } from './oidcStorage';
 
 const CLIENT_ID = 'sivitas';
 const CLIENT_SECRET = 'development-client-secret';
@@ -16,6 +17,8 @@ const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 interface ProviderOptions {
   port: number;
+  /** The address of a proxy in front of `port`, if any. */
+  issuer?: string;
   /** The PUBLIC_URL of the Sivitas server that is this provider's client. */
   apiUrl: string;
   /** By default, a login is both the subject and a verified email. */
@@ -34,6 +37,7 @@ export function createOidcSettings(issuer: string, secretKey: string): SsoSettin
 function createConfiguration({ apiUrl, claimsByLogin = {} }: ProviderOptions): Configuration {
   const artifacts = ['AccessToken', 'Grant', 'IdToken', 'Interaction', 'Session'];
   return {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: CLIENT_ID,
@@ -72,8 +76,9 @@ export async function startOidcProvider(
 ): Promise<{ issuer: string; close(): Promise<void> }> {
   const app = new Hono<{ Bindings: HttpBindings }>();
   const listener = await startHttpListener(app.fetch, { port: options.port, host: '127.0.0.1' });
-  const issuer = `http://localhost:${listener.port}`;
+  const issuer = options.issuer ?? `http://localhost:${listener.port}`;
   const provider = new Provider(issuer, createConfiguration(options));
+  provider.proxy = true;
   const handleProviderRequest = provider.callback();
 
   app.get('/interaction/:id', c => c.html(renderLoginPage()));
