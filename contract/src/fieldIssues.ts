@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const fieldReasonSchema = z.enum([
+export const fieldReasonSchema = z.enum([
   'required',
   'invalid',
   'invalid_email',

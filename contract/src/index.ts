@@ -19,6 +19,7 @@ export * from './gradeCalculations';
 export * from './grades';
 export * from './groups';
 export * from './home';
+export * from './importMessages';
 export * from './imports';
 export * from './materials';
 export * from './members';

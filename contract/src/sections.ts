@@ -13,7 +13,7 @@ import {
 } from './primitives';
 import type { Term } from './terms';
 
-const MAX_SECTION_CAPACITY = 10_000;
+export const MAX_SECTION_CAPACITY = 10_000;
 export const MAX_MEETING_COUNT = 14;
 
 export const meetingSchema = z

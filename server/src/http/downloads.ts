@@ -5,7 +5,8 @@ import type { Context } from 'hono';
 export interface Download {
   fileName: string;
   mimeType: string;
-  sizeBytes: number;
+  /** Absent for content that is generated while it is sent. */
+  sizeBytes?: number;
   content: Readable;
 }
 
@@ -17,9 +18,9 @@ export function createDownload(fileName: string, mimeType: string, bytes: Buffer
 export function respondWithDownload(c: Context, download: Download): Response {
   const headers = {
     'Content-Type': download.mimeType,
-    'Content-Length': String(download.sizeBytes),
     'Content-Disposition': createContentDisposition(download.fileName),
   };
+  if (download.sizeBytes !== undefined) c.header('Content-Length', String(download.sizeBytes));
   // Hono discards the body of a HEAD response without closing it.
   if (c.req.method === 'HEAD') {
     download.content.destroy();

@@ -1,4 +1,4 @@
-import { mkdir, open, rm, stat, writeFile } from 'node:fs/promises';
+import { mkdir, open, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { fileTypeFromFile } from 'file-type';
@@ -31,6 +31,10 @@ export class FileStorage {
   async openReadStream(fileId: string): Promise<Readable> {
     const handle = await open(this.getPath(fileId)).catch(throwStorageError);
     return handle.createReadStream();
+  }
+
+  readFile(fileId: string): Promise<Buffer> {
+    return readFile(this.getPath(fileId)).catch(throwStorageError);
   }
 
   async deleteFile(fileId: string): Promise<void> {

@@ -2,7 +2,7 @@ import { XLSX_MIME_TYPE } from '@sivitas/contract';
 import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import { createDownload, type Download } from '../../http/downloads';
 
-type CellValue = string | number | null;
+export type CellValue = string | number | null;
 
 export interface WorkbookColumn<Row> {
   header: string;
@@ -14,6 +14,10 @@ export interface WorkbookColumn<Row> {
 /** A string becomes a text cell, so that Excel neither rounds a long number nor runs a formula. */
 function createCell(value: CellValue): Cell {
   return typeof value === 'string' ? { value, type: String, format: '@' } : value;
+}
+
+export function createWorkbookFileName(title: string): string {
+  return `${title.replace(/[/\\]/g, '-')}.xlsx`;
 }
 
 /** `fileName` has no extension. */
@@ -32,5 +36,5 @@ export async function createWorkbookDownload<Row>(
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: 1,
   }).toBuffer();
-  return createDownload(`${fileName.replace(/[/\\]/g, '-')}.xlsx`, XLSX_MIME_TYPE, bytes);
+  return createDownload(createWorkbookFileName(fileName), XLSX_MIME_TYPE, bytes);
 }

@@ -1,0 +1,55 @@
+import type { ImportIssueCode } from './imports';
+
+/** Shared by the app and the command line. Each `{{placeholder}}` is a field of `ImportIssue`. */
+export const englishImportIssueMessages: Record<ImportIssueCode, string> = {
+  required: 'This cell cannot be empty.',
+  invalid: '“{{value}}” is not valid here.',
+  invalid_email: '“{{value}}” is not an email address.',
+  too_long: 'Use at most {{limit}} characters.',
+  too_small: '{{value}} is too low. Enter {{limit}} or more.',
+  too_large: '{{value}} is too high. Enter {{limit}} or less.',
+  not_a_number: '“{{value}}” is not a number.',
+  not_an_integer: 'Write “{{value}}” as a whole number, without a dot or comma.',
+  too_many_decimals: 'Round {{value}} to two decimal places.',
+  end_before_start: 'The meeting must end after it starts.',
+  overlapping: 'This meeting overlaps another meeting of the same section.',
+  inactive_member: '{{name}} is deactivated.',
+  not_a_lecturer: '{{name}} is a student and cannot teach.',
+  not_a_student: '{{name}} is not a student.',
+  not_enrolled: 'No student in this section has the number {{value}}.',
+  not_utf8:
+    'This file is neither XLSX nor UTF-8 text. In Excel, choose Save As, then “CSV UTF-8” or “Excel Workbook (.xlsx)”.',
+  unreadable_workbook:
+    'This workbook cannot be read. Open it and save it again as “Excel Workbook (.xlsx)”.',
+  unclosed_quote: 'A quotation mark (") opens here and never closes. Close or remove it.',
+  workbook_too_large:
+    'This workbook holds too much data. Remove the columns that are not needed, or split it.',
+  too_many_rows: 'This file has more than {{limit}} rows. Split it into smaller files.',
+  no_rows: 'This file has no rows to import.',
+  missing_column: 'This column is missing. Add it to the header row.',
+  duplicate_column: 'Two columns have this header. Remove or rename one.',
+  extra_cells:
+    'This row has more cells than the header. Put quotation marks around text that contains the separator, such as a name with a degree.',
+  damaged_number:
+    'Excel damaged this number: it became {{value}} and lost its last digits. Format the column as Text and enter the number again.',
+  invalid_role: '“{{value}}” is not a role. Use Mahasiswa, Dosen or Admin, or their English names.',
+  invalid_boolean: '“{{value}}” is not understood. Use Yes or No.',
+  invalid_weekday: '“{{value}}” is not a day. Name one day per row, such as Senin or Monday.',
+  invalid_time: '“{{value}}” is not a time. Write it like 07.30 or 7:30.',
+  repeated_value: '{{value}} repeats row {{otherRow}}. Correct or remove the duplicate.',
+  conflicting_value: '{{value}} differs from row {{otherRow}} of the same section.',
+  email_taken: '{{value}} already belongs to {{name}}.',
+  unknown_member: 'No member has the number {{value}}. Check it, or import the members first.',
+  unknown_course: 'No course has the code {{value}}. Check it, or import the courses first.',
+  unknown_section: '{{name}} does not exist in this term. Check it, or import the sections first.',
+  unknown_term: 'No term is named “{{value}}”. Use the term’s full name, or remove this column.',
+  no_term: 'There is no term yet. Create one first.',
+  too_many_meetings: 'A section can have at most {{limit}} meetings.',
+  active_admin_required: 'The last active admin cannot be deactivated.',
+  capacity_below_minimum: 'The section’s enrollment is already {{limit}}. Enter {{limit}} or more.',
+  section_full: 'Section {{name}} is full. Its capacity is {{limit}}.',
+  schedule_conflict: 'Schedule conflict: a student’s meetings would overlap {{name}}.',
+  role_change: 'The role and permissions of {{name}} stay as they are. Change them in Members.',
+  reactivation: '{{name}} stays deactivated. Reactivate the account in Members.',
+  re_enrollment: '{{name}} was removed from this section. Re-enroll them in Enrollments.',
+};

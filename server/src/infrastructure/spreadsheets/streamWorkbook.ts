@@ -1,0 +1,123 @@
+import { PassThrough, pipeline, Readable } from 'node:stream';
+import { XLSX_MIME_TYPE } from '@sivitas/contract';
+import { ZipArchive } from 'archiver-node';
+import type { Download } from '../../http/downloads';
+import { createWorkbookFileName, type CellValue, type WorkbookColumn } from './writeWorkbook';
+
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const MAIN_NAMESPACE = `${SCHEMAS}/spreadsheetml/2006/main`;
+const RELATIONSHIP_NAMESPACE = `${SCHEMAS}/officeDocument/2006/relationships`;
+const CONTENT_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument.spreadsheetml';
+const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>';
+
+// Indexes into cellXfs of xl/styles.xml. The number format 49 is Text.
+const TEXT_STYLE = 1;
+const HEADER_STYLE = 2;
+
+const staticXmlByPath = {
+  '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
+    <Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/>
+    <Override PartName="/xl/workbook.xml" ContentType="${CONTENT_TYPE_PREFIX}.sheet.main+xml"/>
+    <Override PartName="/xl/styles.xml" ContentType="${CONTENT_TYPE_PREFIX}.styles+xml"/>
+    <Override PartName="/xl/worksheets/sheet1.xml" ContentType="${CONTENT_TYPE_PREFIX}.worksheet+xml"/>
+  </Types>`,
+  '_rels/.rels': `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">
+    <Relationship Id="rId1" Type="${RELATIONSHIP_NAMESPACE}/officeDocument" Target="xl/workbook.xml"/>
+  </Relationships>`,
+  'xl/workbook.xml': `<workbook xmlns="${MAIN_NAMESPACE}" xmlns:r="${RELATIONSHIP_NAMESPACE}">
+    <sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets>
+  </workbook>`,
+  'xl/_rels/workbook.xml.rels': `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">
+    <Relationship Id="rId1" Type="${RELATIONSHIP_NAMESPACE}/worksheet" Target="worksheets/sheet1.xml"/>
+    <Relationship Id="rId2" Type="${RELATIONSHIP_NAMESPACE}/styles" Target="styles.xml"/>
+  </Relationships>`,
+  'xl/styles.xml': `<styleSheet xmlns="${MAIN_NAMESPACE}">
+    <fonts count="2">
+      <font><sz val="11"/><name val="Calibri"/></font>
+      <font><b/><sz val="11"/><name val="Calibri"/></font>
+    </fonts>
+    <fills count="1"><fill><patternFill patternType="none"/></fill></fills>
+    <borders count="1"><border/></borders>
+    <cellXfs count="3">
+      <xf numFmtId="0" fontId="0"/>
+      <xf numFmtId="49" fontId="0" applyNumberFormat="1"/>
+      <xf numFmtId="49" fontId="1" applyNumberFormat="1" applyFont="1"/>
+    </cellXfs>
+  </styleSheet>`,
+};
+
+type RowBatches<Row> = AsyncIterable<Row[]> | Iterable<Row[]>;
+
+/** Replaces the characters that XML forbids with spaces. */
+function escapeXml(text: string): string {
+  return text
+    .replace(/[\p{Cc}\uFFFE\uFFFF]/gu, ' ')
+    .replace(/[&<>]/g, character => `&#${character.charCodeAt(0)};`);
+}
+
+/** Turns the index 27 into `AB`. */
+function getColumnLetters(index: number): string {
+  const letter = String.fromCharCode('A'.charCodeAt(0) + (index % 26));
+  return index < 26 ? letter : getColumnLetters(Math.floor(index / 26) - 1) + letter;
+}
+
+function buildRowXml(rowNumber: number, values: CellValue[], textStyle: number): string {
+  const cells = values.map((value, index) => {
+    const reference = getColumnLetters(index) + rowNumber;
+    if (value === null) return '';
+    if (typeof value === 'number') return `<c r="${reference}"><v>${value}</v></c>`;
+    return `<c r="${reference}" s="${textStyle}" t="inlineStr"><is><t>${escapeXml(value)}</t></is></c>`;
+  });
+  return `<row r="${rowNumber}">${cells.join('')}</row>`;
+}
+
+async function* generateSheetXml<Row>(
+  columns: WorkbookColumn<Row>[],
+  rowBatches: RowBatches<Row>,
+): AsyncGenerator<string> {
+  const columnElements = columns.map(
+    ({ width }, index) =>
+      `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1" style="${TEXT_STYLE}"/>`,
+  );
+  const headers = columns.map(({ header }) => header);
+  let rowNumber = 1;
+  yield `${XML_DECLARATION}<worksheet xmlns="${MAIN_NAMESPACE}">
+    <sheetViews><sheetView workbookViewId="0">
+      <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
+    </sheetView></sheetViews>
+    <cols>${columnElements.join('')}</cols>
+    <sheetData>${buildRowXml(rowNumber, headers, HEADER_STYLE)}`;
+  for await (const rows of rowBatches) {
+    let xml = '';
+    for (const row of rows) {
+      rowNumber += 1;
+      const values = columns.map(column => column.getValue(row));
+      xml += buildRowXml(rowNumber, values, TEXT_STYLE);
+    }
+    yield xml;
+  }
+  yield '</sheetData></worksheet>';
+}
+
+/**
+ * Like `createWorkbookDownload`, but reads `rowBatches` only as fast as the client downloads.
+ * Empty cells are formatted as Text, so a long number that is typed into one stays intact.
+ */
+export function streamWorkbookDownload<Row>(
+  fileName: string,
+  columns: WorkbookColumn<Row>[],
+  rowBatches: RowBatches<Row>,
+): Download {
+  const archive = new ZipArchive();
+  const sheet = Readable.from(generateSheetXml(columns, rowBatches), { objectMode: false });
+  // The archive forwards neither a source's failure nor the client's disconnection.
+  const content = pipeline(archive, new PassThrough(), () => sheet.destroy());
+  sheet.on('error', error => content.destroy(error));
+
+  for (const [name, xml] of Object.entries(staticXmlByPath)) {
+    archive.append(XML_DECLARATION + xml, { name });
+  }
+  archive.append(sheet, { name: 'xl/worksheets/sheet1.xml' });
+  archive.finalize().catch((error: Error) => content.destroy(error));
+  return { fileName: createWorkbookFileName(fileName), mimeType: XLSX_MIME_TYPE, content };
+}
