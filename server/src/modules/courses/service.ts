@@ -21,7 +21,11 @@ import {
   updateCourse,
 } from './repository';
 
-function toAuditEntity({ id, code, title }: Course): AuditedChange {
+export function toCourseAuditEntity({
+  id,
+  code,
+  title,
+}: Pick<Course, 'id' | 'code' | 'title'>): AuditedChange {
   return { entityType: 'course', entityId: id, entityLabel: `${code} ${title}` };
 }
 
@@ -48,7 +52,7 @@ export function createCourse(context: MemberContext, input: CourseInput): Promis
   assertIsAdmin(context);
   return runInTransaction(context, async transaction => {
     const course = await insertCourse(transaction, input);
-    await recordAudit(transaction, [{ ...toAuditEntity(course), after: course }]);
+    await recordAudit(transaction, [{ ...toCourseAuditEntity(course), after: course }]);
     return course;
   });
 }
@@ -63,7 +67,7 @@ export function editCourse(
     await lockCourse(transaction, courseId);
     const before = await getCourse(transaction, courseId);
     const after = await updateCourse(transaction, { ...before, ...update });
-    await recordAudit(transaction, [{ ...toAuditEntity(after), before, after }]);
+    await recordAudit(transaction, [{ ...toCourseAuditEntity(after), before, after }]);
     return after;
   });
 }
@@ -78,6 +82,6 @@ export function removeCourse(context: MemberContext, courseId: string): Promise<
       throw new AppError('course_has_sections', `course ${courseId} has ${sectionCount} sections`);
     }
     await deleteCourse(transaction, courseId);
-    await recordAudit(transaction, [{ ...toAuditEntity(course), before: course }]);
+    await recordAudit(transaction, [{ ...toCourseAuditEntity(course), before: course }]);
   });
 }

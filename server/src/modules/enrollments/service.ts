@@ -9,7 +9,7 @@ import {
 import { assertIsAdmin, runInTransaction, type MemberContext } from '../../context';
 import { AppError, createFieldError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
-import { recordAudit } from '../audit/recording';
+import { recordAudit, type AuditedChange } from '../audit/recording';
 import { lockMember } from '../members/repository';
 import { attachPhotoUrl } from '../members/summary';
 import { assertCanManageSection } from '../sections/access';
@@ -27,16 +27,23 @@ function toEnrollment(context: MemberContext, row: EnrollmentRow): Enrollment {
   return { ...row, student: attachPhotoUrl(context, row.student) };
 }
 
+export function toEnrollmentAuditEntity(
+  enrollmentId: string,
+  studentName: string,
+  section: Pick<Section, 'courseTitle' | 'name'>,
+): AuditedChange {
+  const entityLabel = `${studentName} · ${section.courseTitle} ${section.name}`;
+  return { entityType: 'enrollment', entityId: enrollmentId, entityLabel };
+}
+
 function auditEnrollment(
   transaction: MemberContext,
   section: Section,
   after: EnrollmentRow,
   before?: EnrollmentRow,
 ): Promise<void> {
-  const entityLabel = `${after.student.fullName} · ${section.courseTitle} ${section.name}`;
-  return recordAudit(transaction, [
-    { entityType: 'enrollment', entityId: after.id, entityLabel, before, after },
-  ]);
+  const entity = toEnrollmentAuditEntity(after.id, after.student.fullName, section);
+  return recordAudit(transaction, [{ ...entity, before, after }]);
 }
 
 export async function listEnrollments(

@@ -20,13 +20,13 @@ type SectionDetailRow = Omit<SectionDetail, 'isArchived' | 'canManage'> & {
   isEnrolled: boolean;
 };
 
-const SECTION_COLUMNS = `section.id, section.course_id AS "courseId", section.term_id AS "termId",
+export const SECTION_COLUMNS = `section.id, section.course_id AS "courseId", section.term_id AS "termId",
   section.lecturer_id AS "lecturerId", section.name, section.capacity, section.meetings,
   section.grades_published_at IS NOT NULL AS "gradesPublished",
   section.enrollment_count AS "enrollmentCount", course.code AS "courseCode",
   course.title AS "courseTitle", course.credits, lecturer.full_name AS "lecturerName"`;
 
-const SECTION_TABLES = `sections section
+export const SECTION_TABLES = `sections section
   JOIN courses course ON course.institution_id = $1 AND course.id = section.course_id
   JOIN members lecturer ON lecturer.institution_id = $1 AND lecturer.id = section.lecturer_id`;
 

@@ -3,10 +3,19 @@ import type { InstitutionContext } from '../../context';
 import { AppError } from '../../errors';
 import { selectSharedSections } from './writeRepository';
 
-/**
- * Refuses when `section` overlaps another section of any of `studentIds`, who must be locked.
- * A meeting that `previousMeetings` already overlapped is not a new conflict.
- */
+/** Returns the first of `otherMeetings` that `meetings` overlap and `previousMeetings` did not. */
+export function findNewlyOverlappedMeeting(
+  otherMeetings: Meeting[],
+  meetings: Meeting[],
+  previousMeetings: Meeting[],
+): Meeting | undefined {
+  const candidates = otherMeetings.filter(
+    meeting => !findOverlappingMeeting([meeting], previousMeetings),
+  );
+  return findOverlappingMeeting(candidates, meetings);
+}
+
+/** Refuses when `section` newly overlaps another section of `studentIds`, who must be locked. */
 export async function assertNoScheduleConflict(
   transaction: InstitutionContext,
   section: Pick<Section, 'id' | 'termId' | 'meetings'>,
@@ -15,10 +24,7 @@ export async function assertNoScheduleConflict(
 ): Promise<void> {
   const sharedSections = await selectSharedSections(transaction, section, studentIds);
   const conflicts = sharedSections.flatMap(({ meetings, ...sharedSection }) => {
-    const candidates = meetings.filter(
-      meeting => !findOverlappingMeeting([meeting], previousMeetings),
-    );
-    const meeting = findOverlappingMeeting(candidates, section.meetings);
+    const meeting = findNewlyOverlappedMeeting(meetings, section.meetings, previousMeetings);
     return meeting ? [{ ...sharedSection, meeting }] : [];
   });
   if (conflicts.length === 0) return;

@@ -50,11 +50,24 @@ export async function updateSection(
   );
 }
 
+const ALL_SECTIONS_LOCK_KEY = `hashtext('sections'), hashtext($1)`;
+
+/** Excludes every `lockSection` without locking a row, so that grading and sign-in continue. */
+export async function lockAllSections({
+  database,
+  institutionId,
+}: InstitutionContext): Promise<void> {
+  await database.execute(`SELECT pg_advisory_xact_lock(${ALL_SECTIONS_LOCK_KEY})`, [institutionId]);
+}
+
 /** To avoid deadlocks, lock a section before any member. */
 export async function lockSection(
   { database, institutionId }: InstitutionContext,
   sectionId: string,
 ): Promise<void> {
+  await database.execute(`SELECT pg_advisory_xact_lock_shared(${ALL_SECTIONS_LOCK_KEY})`, [
+    institutionId,
+  ]);
   await database.execute(
     'SELECT FROM sections WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE',
     [institutionId, sectionId],

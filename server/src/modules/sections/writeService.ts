@@ -22,7 +22,11 @@ import {
   updateSection,
 } from './writeRepository';
 
-function toAuditEntity({ id, courseTitle, name }: SectionDetail): AuditedChange {
+export function toSectionAuditEntity({
+  id,
+  courseTitle,
+  name,
+}: Pick<SectionDetail, 'id' | 'courseTitle' | 'name'>): AuditedChange {
   return { entityType: 'section', entityId: id, entityLabel: `${courseTitle} ${name}` };
 }
 
@@ -73,7 +77,7 @@ export function createSection(context: MemberContext, input: SectionInput): Prom
     await assertCanTeach(transaction, input.lecturerId);
     const { id } = await insertSection(transaction, input);
     const section = await getSection(transaction, id);
-    await recordAudit(transaction, [{ ...toAuditEntity(section), after: section }]);
+    await recordAudit(transaction, [{ ...toSectionAuditEntity(section), after: section }]);
     return section;
   });
 }
@@ -95,7 +99,7 @@ export function editSection(
 
     await updateSection(transaction, sectionId, edited);
     const after = await getSection(transaction, sectionId);
-    await recordAudit(transaction, [{ ...toAuditEntity(after), before, after }]);
+    await recordAudit(transaction, [{ ...toSectionAuditEntity(after), before, after }]);
     return after;
   });
 }
@@ -119,6 +123,6 @@ export function removeSection(
     }
     await deleteSection(transaction, sectionId);
     await deleteFiles(transaction, fileIds);
-    await recordAudit(transaction, [{ ...toAuditEntity(section), before: section }]);
+    await recordAudit(transaction, [{ ...toSectionAuditEntity(section), before: section }]);
   });
 }
