@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { createAdminCommand } from './commands/createAdmin';
 import { createInstitutionCommand } from './commands/createInstitution';
+import { importCommand } from './commands/import';
 import { migrateCommand } from './commands/migrate';
 import { exitWithError } from './fatalError';
 
@@ -9,5 +10,6 @@ new Command('sivitas')
   .addCommand(migrateCommand)
   .addCommand(createInstitutionCommand)
   .addCommand(createAdminCommand)
+  .addCommand(importCommand)
   .parseAsync()
   .catch(exitWithError);

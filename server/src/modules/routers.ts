@@ -16,6 +16,7 @@ import { emailLinkRouter } from './email/publicRoutes';
 import { enrollmentRouter } from './enrollments/routes';
 import { imageRouter } from './files/routes';
 import { gradeRouter } from './grades/routes';
+import { gradeSpreadsheetRouter } from './gradeSpreadsheets/routes';
 import { groupFileRouter } from './groupFiles/routes';
 import { groupMemberRouter } from './groupMembers/routes';
 import { groupRouter } from './groups/routes';
@@ -52,6 +53,7 @@ export const memberRouters = [
   discussionRouter,
   enrollmentRouter,
   gradeRouter,
+  gradeSpreadsheetRouter,
   groupFileRouter,
   groupMemberRouter,
   groupRouter,

@@ -1,0 +1,18 @@
+import type { ImportOptions } from '@sivitas/contract';
+import type { Actor, InstitutionContext } from '../../../context';
+import type { ColumnDefinition } from '../table/header';
+import type { ImportRow } from '../table/importRow';
+import type { ReportBuilder } from '../table/reportBuilder';
+
+/** The command line has no actor. */
+export type ImportContext = InstitutionContext & { actor?: Actor };
+
+/** An importer checks each batch of rows, and writes it while `report.shouldWrite` holds. */
+export interface ImportRun {
+  context: ImportContext;
+  options: ImportOptions;
+  report: ReportBuilder;
+  readBatches<Field extends string>(
+    columns: ColumnDefinition<Field>[],
+  ): AsyncIterable<ImportRow<Field>[]>;
+}
