@@ -53,6 +53,23 @@ CREATE TABLE files (
   PRIMARY KEY (institution_id, id)
 );
 
+-- Every id that a table with the trigger below has ever held.
+CREATE TABLE client_ids (
+  institution_id uuid NOT NULL,
+  table_name text NOT NULL,
+  id uuid NOT NULL,
+  PRIMARY KEY (institution_id, table_name, id)
+);
+
+-- For a table whose rows take a client id and can be deleted. It skips the insert of an id that was
+-- used before, so that a late replay cannot restore a deleted row.
+CREATE FUNCTION skip_used_id() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO client_ids VALUES (NEW.institution_id, TG_TABLE_NAME, NEW.id) ON CONFLICT DO NOTHING;
+  IF FOUND THEN RETURN NEW; END IF;
+  RETURN NULL;
+END $$;
+
 CREATE TABLE members (
   institution_id uuid NOT NULL REFERENCES institutions,
   id uuid NOT NULL DEFAULT gen_random_uuid(),

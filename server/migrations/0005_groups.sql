@@ -8,6 +8,9 @@ CREATE TABLE groups (
   PRIMARY KEY (institution_id, id),
   FOREIGN KEY (institution_id, owner_id) REFERENCES members
 );
+
+CREATE TRIGGER groups_skip_used_id BEFORE INSERT ON groups
+  FOR EACH ROW EXECUTE FUNCTION skip_used_id();
 CREATE INDEX groups_by_name ON groups (institution_id, sort_name, id);
 
 -- The owner has a row too.
@@ -46,4 +49,7 @@ CREATE TABLE group_files (
   FOREIGN KEY (institution_id, file_id) REFERENCES files ON DELETE CASCADE,
   FOREIGN KEY (institution_id, uploaded_by) REFERENCES members
 );
+
+CREATE TRIGGER group_files_skip_used_id BEFORE INSERT ON group_files
+  FOR EACH ROW EXECUTE FUNCTION skip_used_id();
 CREATE INDEX group_files_by_group ON group_files (institution_id, group_id, created_at, id);

@@ -11,6 +11,9 @@ CREATE TABLE materials (
   FOREIGN KEY (institution_id, file_id) REFERENCES files,
   FOREIGN KEY (institution_id, uploaded_by) REFERENCES members
 );
+
+CREATE TRIGGER materials_skip_used_id BEFORE INSERT ON materials
+  FOR EACH ROW EXECUTE FUNCTION skip_used_id();
 CREATE INDEX materials_by_section ON materials (institution_id, section_id, created_at, id);
 
 CREATE TABLE assignments (
@@ -23,6 +26,9 @@ CREATE TABLE assignments (
   PRIMARY KEY (institution_id, id),
   FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE
 );
+
+CREATE TRIGGER assignments_skip_used_id BEFORE INSERT ON assignments
+  FOR EACH ROW EXECUTE FUNCTION skip_used_id();
 CREATE INDEX assignments_by_section ON assignments (institution_id, section_id, due_at, id);
 
 -- `late` is not stored: it is submitted_at > due_at, so it follows a moved deadline.

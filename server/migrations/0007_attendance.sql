@@ -9,6 +9,9 @@ CREATE TABLE attendance_sessions (
   FOREIGN KEY (institution_id, section_id) REFERENCES sections ON DELETE CASCADE,
   FOREIGN KEY (institution_id, opened_by) REFERENCES members
 );
+
+CREATE TRIGGER attendance_sessions_skip_used_id BEFORE INSERT ON attendance_sessions
+  FOR EACH ROW EXECUTE FUNCTION skip_used_id();
 CREATE INDEX attendance_sessions_by_section ON attendance_sessions (institution_id, section_id, date, created_at, id);
 
 CREATE TABLE attendance_marks (

@@ -19,6 +19,9 @@ CREATE TABLE threads (
   FOREIGN KEY (institution_id, group_id) REFERENCES groups ON DELETE CASCADE,
   FOREIGN KEY (institution_id, author_id) REFERENCES members
 );
+
+CREATE TRIGGER threads_skip_used_id BEFORE INSERT ON threads
+  FOR EACH ROW EXECUTE FUNCTION skip_used_id();
 CREATE INDEX threads_by_section ON threads (institution_id, section_id, last_activity_at, id)
   WHERE section_id IS NOT NULL;
 CREATE INDEX threads_by_group ON threads (institution_id, group_id, last_activity_at, id)

@@ -14,10 +14,11 @@ import {
   type Page,
 } from '@sivitas/contract';
 import { runInTransaction, type MemberContext } from '../../context';
-import { AppError, createFieldError, requireFound } from '../../errors';
+import { AppError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
 import { parseInput } from '../../validation';
 import { recordAudit } from '../audit/recording';
+import { assertIsOwnRecord } from '../clientIds';
 import { signImageUrl } from '../files/imageUrls';
 import { attachPhotoUrl } from '../members/summary';
 import { lockManagedActivity } from './access';
@@ -93,13 +94,6 @@ async function copyPosterAndOrganizers(
   await insertCoOrganizers(transaction, draft.id, memberIds);
 }
 
-async function assertIsOwnReplay(context: MemberContext, activityId: string): Promise<void> {
-  const existing = await findReadableActivity(context, activityId);
-  if (existing?.organizerId !== context.actor.id) {
-    throw createFieldError('id', 'duplicate', `id (${activityId}) belongs to another organizer`);
-  }
-}
-
 export function createActivity(
   context: MemberContext,
   { id = randomUUID(), sourceActivityId, ...fields }: ActivityInput,
@@ -113,7 +107,8 @@ export function createActivity(
       if (sourceActivityId) await copyPosterAndOrganizers(transaction, sourceActivityId, draft);
       await auditActivity(transaction, draft);
     } else {
-      await assertIsOwnReplay(transaction, id);
+      const activity = await findReadableActivity(transaction, id);
+      assertIsOwnRecord(id, activity, { organizerId: context.actor.id });
     }
     return getActivity(transaction, id);
   });

@@ -10,8 +10,9 @@ import {
   type Page,
 } from '@sivitas/contract';
 import { assertIsAdmin, runInTransaction, type MemberContext } from '../../context';
-import { AppError, createFieldError, requireFound } from '../../errors';
+import { AppError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
+import { assertIsOwnRecord } from '../clientIds';
 import { enqueueMailing, getMailingDelivery, retryMailing } from '../email/service';
 import { attachPhotoUrl } from '../members/summary';
 import { assertCanReadScope } from '../scopes/access';
@@ -103,10 +104,14 @@ export async function postAnnouncement(
     if (isNew && input.sendEmail) await enqueueMailing(transaction, announcementId);
   });
 
-  const row = await findAnnouncement(context, announcementId);
-  if (row?.authorId !== context.actor.id) {
-    throw createFieldError('id', 'duplicate', `id (${announcementId}) is already in use`);
-  }
+  const row = requireFound(
+    await findAnnouncement(context, announcementId),
+    `announcement ${announcementId}`,
+  );
+  assertIsOwnRecord(announcementId, row, {
+    authorId: context.actor.id,
+    scopeId: input.scopeId ?? null,
+  });
   return toAnnouncement(context, row);
 }
 

@@ -7,7 +7,8 @@ import type {
   PageQuery,
 } from '@sivitas/contract';
 import { runInTransaction, type MemberContext } from '../../context';
-import { AppError, createFieldError, requireFound } from '../../errors';
+import { AppError, requireFound } from '../../errors';
+import { assertIsOwnRecord } from '../clientIds';
 import {
   assertCanManageSection,
   assertCanReadSection,
@@ -84,9 +85,7 @@ export async function createAssignment(
 ): Promise<Assignment> {
   await assertCanManageSection(context, sectionId);
   await insertAssignment(context, { id, sectionId, ...fields });
-  if ((await getAssignmentRow(context, id)).sectionId !== sectionId) {
-    throw createFieldError('id', 'duplicate', `id (${id}) belongs to another assignment`);
-  }
+  assertIsOwnRecord(id, await getAssignmentRow(context, id), { sectionId });
   return getAssignment(context, id);
 }
 

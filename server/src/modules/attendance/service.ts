@@ -13,6 +13,7 @@ import {
 import { runInTransaction, type MemberContext } from '../../context';
 import { AppError, createFieldError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
+import { assertIsOwnRecord } from '../clientIds';
 import { assertCanManageSection, assertCanReadSection } from '../sections/access';
 import {
   insertMarkKeys,
@@ -88,10 +89,14 @@ export async function createSession(
   return runInTransaction(context, async transaction => {
     const isNew = await insertSession(transaction, input);
     if (isNew) assertIsEditable(transaction, input.date);
-    const session = await findSessionWithCounts(transaction, input);
-    if (session?.openedBy !== context.actor.id) {
-      throw createFieldError('id', 'duplicate', `id (${input.id}) belongs to another session`);
-    }
+    const session = requireFound(
+      await findSessionWithCounts(transaction, input),
+      `attendance session ${input.id}`,
+    );
+    assertIsOwnRecord(input.id, session, {
+      openedBy: context.actor.id,
+      sectionId: input.sectionId,
+    });
     return session;
   });
 }

@@ -48,7 +48,7 @@ export function findSessionWithCounts(
 ): Promise<AttendanceSession | undefined> {
   return database.queryFirstRow(
     `SELECT ${SESSION_COLUMNS} FROM attendance_sessions session
-     WHERE institution_id = $1 AND section_id = $2 AND id = $4`,
+     WHERE institution_id = $1 AND id = $4`,
     [institutionId, sectionId, null, id],
   );
 }

@@ -14,7 +14,7 @@ const SELECT_MESSAGES = `SELECT message.id, message.activity_id AS "activityId",
     message.recipient_count AS "recipientCount", message.created_at AS "createdAt"
   FROM activity_messages message
   JOIN members sender ON sender.institution_id = $1 AND sender.id = message.sender_id
-  WHERE message.institution_id = $1 AND message.activity_id = $2`;
+  WHERE message.institution_id = $1`;
 
 const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
@@ -25,7 +25,8 @@ export async function selectMessages(
 ): Promise<Page<RegistrantMessage>> {
   const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<RegistrantMessage>(
-    `${SELECT_MESSAGES} AND (message.created_at, message.id) < ($3, $4)
+    `${SELECT_MESSAGES} AND message.activity_id = $2
+       AND (message.created_at, message.id) < ($3, $4)
      ORDER BY message.created_at DESC, message.id DESC
      LIMIT $5`,
     [institutionId, activityId, beforeTime, beforeId, limit + 1],
@@ -33,14 +34,14 @@ export async function selectMessages(
   return createPage(rows, limit, message => [message.createdAt, message.id]);
 }
 
-export function findSentMessage(
+export function findMessage(
   { database, institutionId }: InstitutionContext,
-  { activityId, id, senderId }: RegistrantMessage,
+  messageId: string,
 ): Promise<RegistrantMessage | undefined> {
-  return database.queryFirstRow(
-    `${SELECT_MESSAGES} AND message.id = $3 AND message.sender_id = $4`,
-    [institutionId, activityId, id, senderId],
-  );
+  return database.queryFirstRow(`${SELECT_MESSAGES} AND message.id = $2`, [
+    institutionId,
+    messageId,
+  ]);
 }
 
 /** Returns false when a message with this id exists. */

@@ -9,14 +9,15 @@ import type {
   WaitlistEntry,
 } from '@sivitas/contract';
 import { runInTransaction, type MemberContext } from '../../context';
-import { createFieldError } from '../../errors';
+import { requireFound } from '../../errors';
 import type { Download } from '../../http/downloads';
 import { mapPage } from '../../http/pagination';
 import { createWorkbookDownload } from '../../infrastructure/spreadsheets/writeWorkbook';
 import { assertCanManageActivity } from '../activities/access';
+import { assertIsOwnRecord } from '../clientIds';
 import { attachPhotoUrl } from '../members/summary';
 import { notifyMembers } from '../notifications/service';
-import { findSentMessage, insertMessage, selectMessages } from './messageRepository';
+import { findMessage, insertMessage, selectMessages } from './messageRepository';
 import { selectAllRegistrants, selectRegistrants, selectWaitlist } from './repository';
 import { listRegistrantColumns } from './workbook';
 
@@ -85,9 +86,9 @@ export function sendMessage(
     };
 
     if (!(await insertMessage(transaction, message))) {
-      const sentMessage = await findSentMessage(transaction, message);
-      if (sentMessage) return sentMessage;
-      throw createFieldError('id', 'duplicate', `id (${id}) belongs to another message`);
+      const sentMessage = requireFound(await findMessage(transaction, id), `message ${id}`);
+      assertIsOwnRecord(id, sentMessage, { senderId: context.actor.id, activityId });
+      return sentMessage;
     }
     await notifyMembers(transaction, recipientIds, {
       type: 'activity_message',

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, Post, PostInput, PostListQuery } from '@sivitas/contract';
 import type { MemberContext } from '../../context';
-import { AppError, createFieldError, requireFound } from '../../errors';
+import { AppError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
+import { assertIsOwnRecord } from '../clientIds';
 import { assertCanReadThread } from './access';
 import { attachAuthorPhotoUrl } from './authors';
 import { erasePostBody, findPost, insertPost, selectPosts, updatePostBody } from './postRepository';
@@ -36,9 +37,7 @@ export async function createPost(
   await assertCanReadThread(context, threadId);
   const row = (await insertPost(context, { id, threadId, body })) ?? (await findPost(context, id));
   if (!row) throw createLockedError(threadId);
-  if (row.authorId !== context.actor.id || row.threadId !== threadId) {
-    throw createFieldError('id', 'duplicate', `id (${id}) belongs to another post`);
-  }
+  assertIsOwnRecord(id, row, { authorId: context.actor.id, threadId });
   return attachAuthorPhotoUrl(context, row);
 }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, Thread, ThreadDetail, ThreadInput, ThreadListQuery } from '@sivitas/contract';
 import type { MemberContext } from '../../context';
-import { createFieldError, requireFound } from '../../errors';
+import { requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
+import { assertIsOwnRecord } from '../clientIds';
 import { assertCanReadScope } from '../scopes/access';
 import { assertCanModerateThread } from './access';
 import { attachAuthorPhotoUrl } from './authors';
@@ -35,13 +36,11 @@ export async function createThread(
   const { canManage } = await assertCanReadScope(context, input.scope, input.scopeId);
   await insertThread(context, { id, ...input });
   const row = requireFound(await findThread(context, id), `thread ${id}`);
-  if (
-    row.authorId !== context.actor.id ||
-    row.scope !== input.scope ||
-    row.scopeId !== input.scopeId
-  ) {
-    throw createFieldError('id', 'duplicate', `id (${id}) belongs to another thread`);
-  }
+  assertIsOwnRecord(id, row, {
+    authorId: context.actor.id,
+    scope: input.scope,
+    scopeId: input.scopeId,
+  });
   return { ...attachAuthorPhotoUrl(context, row), canModerate: canManage };
 }
 

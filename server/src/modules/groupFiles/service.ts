@@ -7,8 +7,9 @@ import {
   type PageQuery,
 } from '@sivitas/contract';
 import { runInTransaction, type MemberContext } from '../../context';
-import { AppError, createFieldError, requireFound } from '../../errors';
+import { AppError, requireFound } from '../../errors';
 import type { Download } from '../../http/downloads';
+import { assertIsOwnRecord } from '../clientIds';
 import { deleteFiles, openDownload, storeUpload } from '../files/service';
 import { assertCanReadGroup } from '../groups/access';
 import { findGroupFile, insertGroupFile, selectGroupFiles } from './repository';
@@ -43,9 +44,7 @@ export async function uploadGroupFile(
   return storeUpload(context, options, async (transaction, upload, { id = randomUUID() }) => {
     await insertGroupFile(transaction, { id, groupId, storedFileId: upload.id });
     const { storedFileId, ...groupFile } = await getGroupFile(transaction, id);
-    if (groupFile.uploadedBy !== context.actor.id || groupFile.groupId !== groupId) {
-      throw createFieldError('id', 'duplicate', `id (${id}) belongs to another group file`);
-    }
+    assertIsOwnRecord(id, groupFile, { uploadedBy: context.actor.id, groupId });
     const isReplay = storedFileId !== upload.id;
     if (isReplay) await deleteFiles(transaction, [upload.id]);
     return groupFile;

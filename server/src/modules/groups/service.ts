@@ -10,6 +10,7 @@ import type {
 import { assertIsAdmin, runInTransaction, type MemberContext } from '../../context';
 import { createFieldError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
+import { assertIsOwnRecord } from '../clientIds';
 import { deleteFiles } from '../files/service';
 import { selectStoredFileIds } from '../groupFiles/repository';
 import { findMembership } from '../groupMembers/repository';
@@ -50,10 +51,8 @@ export async function createGroup(
   { id = randomUUID(), name }: GroupInput,
 ): Promise<GroupDetail> {
   await insertGroup(context, { id, name });
-  const relation = await findGroupRelation(context, id);
-  if (relation?.ownerId !== context.actor.id) {
-    throw createFieldError('id', 'duplicate', `id (${id}) belongs to another member's group`);
-  }
+  const relation = requireFound(await findGroupRelation(context, id), `group ${id}`);
+  assertIsOwnRecord(id, relation, { ownerId: context.actor.id });
   return getGroup(context, id);
 }
 

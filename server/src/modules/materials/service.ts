@@ -7,8 +7,9 @@ import {
   type PageQuery,
 } from '@sivitas/contract';
 import { runInTransaction, type MemberContext } from '../../context';
-import { createFieldError, requireFound } from '../../errors';
+import { requireFound } from '../../errors';
 import type { Download } from '../../http/downloads';
+import { assertIsOwnRecord } from '../clientIds';
 import { deleteFiles, openDownload, storeUpload } from '../files/service';
 import { assertCanManageSection, assertCanReadSection } from '../sections/access';
 import {
@@ -45,9 +46,7 @@ export async function createMaterial(
   return storeUpload(context, options, async (transaction, file, { id = randomUUID(), title }) => {
     await insertMaterial(transaction, { id, sectionId, title, fileId: file.id });
     const { fileId, ...material } = await getStoredMaterial(transaction, id);
-    if (material.sectionId !== sectionId || material.uploadedBy !== context.actor.id) {
-      throw createFieldError('id', 'duplicate', `id (${id}) belongs to another material`);
-    }
+    assertIsOwnRecord(id, material, { uploadedBy: context.actor.id, sectionId });
     const isReplay = fileId !== file.id;
     if (isReplay) await deleteFiles(transaction, [file.id]);
     return material;
