@@ -1,11 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { createAdminSession } from '../../testing/adminSession';
+import { insertAttendanceHistory } from '../../testing/courseworkFactories';
 import {
   insertMember,
   insertSection,
   insertTaughtSection,
   insertTerm,
 } from '../../testing/factories';
+import { insertGradedSection } from '../../testing/gradeFactories';
 
 const meeting = { weekday: 1, start: '08:00', end: '09:40', room: 'B 204' };
 const CONCURRENT_REQUEST_COUNT = 8;
@@ -140,6 +142,31 @@ describe('POST /enrollments', () => {
     const response = await enrollStudent(admin, section, student);
 
     expect(response.body).toMatchObject({ id: enrollment.id, status: 'active' });
+  });
+
+  it("restores a re-enrolled student's scores", async () => {
+    const { campus, admin } = await createAdminSession();
+    const { section, student, enrollment } = await insertGradedSection(campus, {
+      scores: [80, 90],
+      isPublished: true,
+    });
+    await admin.api.delete(`/enrollments/${enrollment.id}`);
+
+    await enrollStudent(admin, section, student);
+
+    const { body } = await student.api.get(`/sections/${section.id}/grades/me`);
+    expect(body.components).toMatchObject([{ score: 80 }, { score: 90 }]);
+  });
+
+  it("restores a re-enrolled student's attendance marks", async () => {
+    const { admin, section, student, enrollment } = await createEnrolledSession();
+    await insertAttendanceHistory(student, section, ['present', 'absent']);
+    await admin.api.delete(`/enrollments/${enrollment.id}`);
+
+    await enrollStudent(admin, section, student);
+
+    const { body } = await student.api.get(`/sections/${section.id}/attendance/totals`);
+    expect(body.items).toMatchObject([{ counts: { present: 1, absent: 1 } }]);
   });
 });
 

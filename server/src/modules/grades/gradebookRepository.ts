@@ -51,18 +51,6 @@ export async function lockGradebook(
   );
 }
 
-/** Includes the scores of dropped students, which a re-enrollment restores. */
-export async function countComponentScores(
-  { database, institutionId }: InstitutionContext,
-  componentIds: string[],
-): Promise<number> {
-  const { count } = await database.queryOneRow<{ count: number }>(
-    'SELECT count(*) FROM grade_entries WHERE institution_id = $1 AND component_id = ANY ($2)',
-    [institutionId, componentIds],
-  );
-  return count;
-}
-
 export async function replaceComponents(
   { database, institutionId }: InstitutionContext,
   sectionId: string,

@@ -13,8 +13,8 @@ import { AppError, requireFound } from '../../errors';
 import { recordAudit } from '../audit/recording';
 import { notifyMembers } from '../notifications/service';
 import { assertCanManageSection } from '../sections/access';
+import { clearRemovedComponents } from './entryService';
 import {
-  countComponentScores,
   findGradebook,
   lockGradebook,
   replaceComponents,
@@ -46,17 +46,6 @@ function assertWeightsComplete(components: GradeComponent[]): void {
   });
 }
 
-async function assertComponentsUnscored(
-  transaction: MemberContext,
-  components: GradeComponent[],
-): Promise<void> {
-  const componentIds = components.map(({ id }) => id);
-  const scoreCount = await countComponentScores(transaction, componentIds);
-  if (scoreCount > 0) {
-    throw new AppError('component_has_scores', `the omitted components have ${scoreCount} scores`);
-  }
-}
-
 function findComponent(components: GradeComponent[], id: string): GradeComponent | undefined {
   return components.find(component => component.id === id);
 }
@@ -74,7 +63,10 @@ export function editGradeComponents(
       ...fields,
     }));
     const removed = before.filter(({ id }) => !findComponent(after, id));
-    await assertComponentsUnscored(transaction, removed);
+    await clearRemovedComponents(
+      transaction,
+      removed.map(({ id }) => id),
+    );
 
     if (gradebook.gradesPublished) {
       assertWeightsComplete(after);
