@@ -215,6 +215,17 @@ describe('scores', () => {
     expect(records).toEqual([{ changes: { score: { from: null, to: 90 } } }]);
   });
 
+  it('are audited when a resubmission clears a published one', async () => {
+    const { campus, student, assignment, setScore } =
+      await createSubmissionServer(publishedSection);
+    await setScore(90);
+
+    await submitFile(student, assignment.id);
+
+    const records = await campus.database.queryRows('SELECT changes FROM audit_entries');
+    expect(records).toContainEqual({ changes: { score: { from: 90, to: null } } });
+  });
+
   it.each([-1, 100.01, 80.123])('refuses %s', async score => {
     const { setScore } = await createSubmissionServer();
 

@@ -19,7 +19,6 @@ export interface StoredSubmission {
   submission: Submission;
   sectionId: string;
   fileId: string;
-  assignmentTitle: string;
 }
 
 interface CurrentUpload {
@@ -65,15 +64,14 @@ export async function findSubmission(
   submissionId: string,
 ): Promise<StoredSubmission | undefined> {
   const row = await database.queryFirstRow<Submission & Omit<StoredSubmission, 'submission'>>(
-    `SELECT ${SUBMISSION_COLUMNS}, section_id AS "sectionId", file_id AS "fileId",
-       title AS "assignmentTitle"
+    `SELECT ${SUBMISSION_COLUMNS}, section_id AS "sectionId", file_id AS "fileId"
      FROM ${SUBMISSION_TABLES}
      WHERE submission.institution_id = $1 AND submission.id = $2`,
     [institutionId, submissionId],
   );
   if (!row) return undefined;
-  const { sectionId, fileId, assignmentTitle, ...submission } = row;
-  return { submission, sectionId, fileId, assignmentTitle };
+  const { sectionId, fileId, ...submission } = row;
+  return { submission, sectionId, fileId };
 }
 
 /** Serializes the actor's uploads to one assignment, and returns the one that is stored. */
@@ -93,7 +91,6 @@ export async function lockOwnUpload(
   );
 }
 
-/** A replacement clears `score`, which was given to the earlier file. */
 export async function upsertOwnSubmission(
   { database, institutionId, actor, now }: MemberContext,
   { id, assignmentId, fileId }: { id: string; assignmentId: string; fileId: string },
@@ -102,7 +99,7 @@ export async function upsertOwnSubmission(
     `INSERT INTO submissions (institution_id, id, assignment_id, student_id, file_id, submitted_at)
      VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT (institution_id, assignment_id, student_id) DO UPDATE
-     SET id = $2, file_id = $5, submitted_at = $6, score = NULL,
+     SET id = $2, file_id = $5, submitted_at = $6,
        replaced_ids = submissions.replaced_ids || submissions.id`,
     [institutionId, id, assignmentId, actor.id, fileId, now],
   );
@@ -112,9 +109,13 @@ export async function upsertOwnSubmission(
 export function lockSubmissionScore(
   { database, institutionId }: InstitutionContext,
   submissionId: string,
-): Promise<{ score: number | null; studentName: string } | undefined> {
+): Promise<{ score: number | null; label: string; gradesPublished: boolean } | undefined> {
   return database.queryFirstRow(
-    `SELECT score, full_name AS "studentName" FROM submissions submission
+    `SELECT score, full_name || ' · ' || title AS label,
+       grades_published_at IS NOT NULL AS "gradesPublished"
+     FROM submissions submission
+     JOIN assignments assignment ON assignment.institution_id = $1 AND assignment.id = assignment_id
+     JOIN sections section ON section.institution_id = $1 AND section.id = section_id
      JOIN members student ON student.institution_id = $1 AND student.id = student_id
      WHERE submission.institution_id = $1 AND submission.id = $2
      FOR UPDATE OF submission`,

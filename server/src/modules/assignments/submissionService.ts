@@ -46,6 +46,29 @@ export async function listSubmissions(
   return mapPage(page, submission => hideUnpublishedScore(submission, access));
 }
 
+/** Audits the change once the section's grades are published. */
+async function saveScore(
+  transaction: MemberContext,
+  submissionId: string,
+  score: number | null,
+): Promise<void> {
+  const before = requireFound(
+    await lockSubmissionScore(transaction, submissionId),
+    `submission ${submissionId}`,
+  );
+  await updateSubmissionScore(transaction, submissionId, score);
+  if (!before.gradesPublished) return;
+  await recordAudit(transaction, [
+    {
+      entityType: 'grade',
+      entityId: submissionId,
+      entityLabel: before.label,
+      before: { score: before.score },
+      after: { score },
+    },
+  ]);
+}
+
 /** Returns the id of the student's submission, which a replay of any earlier id leaves as it is. */
 async function saveUpload(
   transaction: MemberContext,
@@ -62,6 +85,8 @@ async function saveUpload(
     const message = `a submission cannot be replaced after dueAt (${assignment.dueAt})`;
     throw new AppError('resubmission_closed', message);
   }
+  // A score applies to the file that it was given for.
+  if (current) await saveScore(transaction, current.id, null);
   await upsertOwnSubmission(transaction, upload);
   if (current) await deleteFiles(transaction, [current.fileId]);
   return upload.id;
@@ -106,27 +131,8 @@ export async function scoreSubmission(
   submissionId: string,
   { score }: SubmissionUpdate,
 ): Promise<Submission> {
-  const { submission, sectionId, assignmentTitle } = await getStoredSubmission(
-    context,
-    submissionId,
-  );
-  const { gradesPublished } = await assertCanManageSection(context, sectionId);
-  await runInTransaction(context, async transaction => {
-    const before = requireFound(
-      await lockSubmissionScore(transaction, submissionId),
-      `submission ${submissionId}`,
-    );
-    await updateSubmissionScore(transaction, submissionId, score);
-    if (!gradesPublished) return;
-    await recordAudit(transaction, [
-      {
-        entityType: 'grade',
-        entityId: submissionId,
-        entityLabel: `${before.studentName} · ${assignmentTitle}`,
-        before: { score: before.score },
-        after: { score },
-      },
-    ]);
-  });
+  const { submission, sectionId } = await getStoredSubmission(context, submissionId);
+  await assertCanManageSection(context, sectionId);
+  await runInTransaction(context, transaction => saveScore(transaction, submissionId, score));
   return { ...submission, score };
 }
