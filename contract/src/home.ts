@@ -10,7 +10,7 @@ const homeSectionSchema = sectionSchema
   .pick({ id: true, courseId: true, courseTitle: true, name: true, meetings: true })
   .extend({
     isTaught: z.boolean(),
-    /** The date of the latest attendance session. Null unless the caller teaches the section. */
+    /** The latest attendance session's date, up to today. Null unless `isTaught`. */
     lastAttendanceDate: dateSchema.nullable(),
   });
 export type HomeSection = z.infer<typeof homeSectionSchema>;

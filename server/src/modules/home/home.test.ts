@@ -7,6 +7,7 @@ import {
 } from '../../testing/courseworkFactories';
 import { insertStudyGroup, inviteToGroup } from '../../testing/discussionFactories';
 import {
+  getCampusDate,
   getTimestamp,
   insertActivity,
   insertEnrollment,
@@ -61,6 +62,16 @@ describe('sections', () => {
     const { sections } = await getHome(lecturer);
 
     expect(sections).toMatchObject([{ isTaught: true, lastAttendanceDate: '2027-03-09' }]);
+  });
+
+  it("reports today's attendance session although a later date has one", async () => {
+    const { campus, lecturer, section } = await createClass();
+    const { date } = await insertAttendanceSession(campus, section);
+    await insertAttendanceSession(campus, section, getCampusDate(campus, 7));
+
+    const { sections } = await getHome(lecturer);
+
+    expect(sections).toMatchObject([{ lastAttendanceDate: date }]);
   });
 });
 

@@ -1,8 +1,9 @@
-import type { Home } from '@sivitas/contract';
+import { toCampusTime, type Home } from '@sivitas/contract';
 import type { MemberContext } from '../../context';
 import { ACTIVITY_COLUMNS, CALLER_JOINS, listCallerValues } from '../activities/activitySql';
 
-// In the fragments below, $1 is the institution, $2 the actor and $4 the current time.
+// In the fragments below, $1 is the institution, $2 the actor, $4 the current time and $5 the
+// campus date.
 const ACTIVE_TERM = `
   SELECT id, name, start_date AS "startDate", end_date AS "endDate"
   FROM terms WHERE institution_id = $1 AND is_active`;
@@ -11,7 +12,8 @@ const OWN_SECTIONS = `
   SELECT section.id, course.id AS "courseId", course.title AS "courseTitle", section.name,
     section.meetings, section.lecturer_id = $2 AS "isTaught",
     CASE WHEN section.lecturer_id = $2 THEN (
-      SELECT max(date) FROM attendance_sessions WHERE institution_id = $1 AND section_id = section.id
+      SELECT max(date) FROM attendance_sessions
+      WHERE institution_id = $1 AND section_id = section.id AND date <= $5
     ) END AS "lastAttendanceDate"
   FROM sections section
   JOIN courses course ON course.institution_id = $1 AND course.id = section.course_id
@@ -83,6 +85,6 @@ export function selectHome(context: MemberContext): Promise<Omit<Home, 'unreadAn
        ${buildJsonArraySql(UPCOMING_ACTIVITIES)} AS "upcomingActivities",
        (SELECT count(*) FROM notifications
         WHERE institution_id = $1 AND member_id = $2 AND read_at IS NULL) AS "unreadNotificationCount"`,
-    [...listCallerValues(context), context.now],
+    [...listCallerValues(context), context.now, toCampusTime(context.now, context.timezone).date],
   );
 }
