@@ -1,5 +1,6 @@
 import { toCampusTime, type MemberInput } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
+import { AppError, requireFound } from '../../errors';
 import { releaseFutureSeats } from '../activities/seats';
 import { recordAudit, type AuditedChange } from '../audit/recording';
 import { deleteMemberSessions } from '../auth/sessionRepository';
@@ -121,4 +122,15 @@ export async function applyMemberChanges(
     changes.map(({ before, after }) => toAuditedChange(after, before)),
   );
   return members;
+}
+
+/** Applies one change, or throws its refusal. Call `lockMemberChanges` first. */
+export async function applyMemberChange(
+  transaction: InstitutionContext,
+  change: MemberChange,
+): Promise<MemberRow> {
+  const [refusal] = await listRefusedChanges(transaction, [change]);
+  if (refusal) throw new AppError(refusal.code, refusal.message);
+  const [member] = await applyMemberChanges(transaction, [change]);
+  return requireFound(member, `member ${change.before.id}`);
 }

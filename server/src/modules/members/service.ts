@@ -7,9 +7,9 @@ import type {
   VisibleMember,
 } from '@sivitas/contract';
 import { assertIsAdmin, runInTransaction, type MemberContext } from '../../context';
-import { AppError, requireFound } from '../../errors';
+import { requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
-import { applyMemberChanges, createMembers, listRefusedChanges } from './changes';
+import { applyMemberChange, createMembers } from './changes';
 import {
   findMember,
   lockMember,
@@ -62,13 +62,8 @@ function changeMember(
   return runInTransaction(context, async transaction => {
     await lockMemberChanges(transaction);
     const before = requireFound(await lockMember(transaction, memberId), `member ${memberId}`);
-    const changes = [{ before, after: { ...before, ...update }, resetsSignIn }];
-
-    const [refusal] = await listRefusedChanges(transaction, changes);
-    if (refusal) throw new AppError(refusal.code, refusal.message);
-
-    const [member] = await applyMemberChanges(transaction, changes);
-    return attachPhotoUrl(context, requireFound(member, `member ${memberId}`));
+    const change = { before, after: { ...before, ...update }, resetsSignIn };
+    return attachPhotoUrl(context, await applyMemberChange(transaction, change));
   });
 }
 
