@@ -1,16 +1,14 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Announcement,
-  type AnnouncementInput,
-  type AnnouncementListQuery,
-  type AnnouncementUpdate,
-  type Page,
+import type {
+  Announcement,
+  AnnouncementInput,
+  AnnouncementListQuery,
+  AnnouncementUpdate,
+  Page,
 } from '@sivitas/contract';
-import { z } from 'zod';
 import type { MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
 import { buildMemberSummarySql, type MemberSummaryRow } from '../members/summary';
+import { timestampSortKeySchema } from '../sortKeys';
 
 export interface AnnouncementRow extends Omit<Announcement, 'author' | 'canEdit' | 'canWithdraw'> {
   author: MemberSummaryRow;
@@ -47,8 +45,6 @@ const ACTOR_AUDIENCES = `SELECT 'campus' AS scope, $1::uuid AS id
   UNION ALL
   SELECT 'group', group_id FROM group_members WHERE institution_id = $1 AND member_id = $2`;
 
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
-
 /**
  * Merges the newest index entries of each audience and reads whole rows only for the resulting
  * page, so the cost follows the actor's audiences and not the size of the table.
@@ -58,7 +54,7 @@ export async function selectAnnouncements(
   { scope, scopeId, status, cursor, limit }: AnnouncementListQuery,
   createdAfter?: Date,
 ): Promise<Page<AnnouncementRow>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const audiences = scope
     ? { sql: 'SELECT $8::text AS scope, $9::uuid AS id', values: [scope, scopeId ?? institutionId] }
     : { sql: ACTOR_AUDIENCES, values: [] };
@@ -87,8 +83,7 @@ export async function selectAnnouncements(
     [
       institutionId,
       actor.id,
-      beforeTime,
-      beforeId,
+      ...sortKey,
       createdAfter ?? '-infinity',
       status === 'unread',
       limit + 1,

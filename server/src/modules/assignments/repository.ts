@@ -1,18 +1,9 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Assignment,
-  type AssignmentUpdate,
-  type Page,
-  type PageQuery,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Assignment, AssignmentUpdate, Page, PageQuery } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
+import { timestampSortKeySchema } from '../sortKeys';
 
 const ASSIGNMENT_COLUMNS = 'id, section_id AS "sectionId", title, description, due_at AS "dueAt"';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 /** An assignment without the fields that depend on the caller. */
 export type AssignmentRow = Omit<Assignment, 'mySubmission' | 'progress'>;
@@ -22,13 +13,13 @@ export async function selectAssignments(
   sectionId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<AssignmentRow>> {
-  const [beforeDueAt, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<AssignmentRow>(
     `SELECT ${ASSIGNMENT_COLUMNS} FROM assignments
      WHERE institution_id = $1 AND section_id = $2 AND (due_at, id) < ($3, $4)
      ORDER BY due_at DESC, id DESC
      LIMIT $5`,
-    [institutionId, sectionId, beforeDueAt, beforeId, limit + 1],
+    [institutionId, sectionId, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, assignment => [assignment.dueAt, assignment.id]);
 }

@@ -1,8 +1,8 @@
-import { idSchema, type Page, type PageQuery, type Submission } from '@sivitas/contract';
-import { z } from 'zod';
+import type { Page, PageQuery, Submission } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
 import { FILE_COLUMNS } from '../files/repository';
+import { idSortKeySchema } from '../sortKeys';
 
 const SUBMISSION_COLUMNS = `submission.id, assignment_id AS "assignmentId",
   submission.student_id AS "studentId", submitted_at AS "submittedAt",
@@ -12,8 +12,6 @@ const SUBMISSION_TABLES = `submissions submission
   JOIN assignments assignment
     ON assignment.institution_id = submission.institution_id AND assignment.id = assignment_id
   JOIN files file ON file.institution_id = submission.institution_id AND file.id = file_id`;
-
-const sortKeySchema = z.tuple([idSchema]);
 
 export interface StoredSubmission {
   submission: Submission;
@@ -33,7 +31,7 @@ export async function selectSubmissions(
   { assignmentId, studentId }: { assignmentId: string; studentId: string | null },
   { cursor, limit }: PageQuery,
 ): Promise<Page<Submission>> {
-  const [afterStudentId] = decodeCursor(cursor, sortKeySchema) ?? [MIN_UUID];
+  const [afterStudentId] = decodeCursor(cursor, idSortKeySchema) ?? [MIN_UUID];
   const rows = await database.queryRows<Submission>(
     `SELECT ${SUBMISSION_COLUMNS} FROM ${SUBMISSION_TABLES}
      JOIN enrollments enrollment ON enrollment.institution_id = $1 AND status = 'active'

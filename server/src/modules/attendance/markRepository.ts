@@ -1,15 +1,14 @@
 import {
   ATTENDANCE_STATUSES,
-  idSchema,
   type AttendanceMark,
   type AttendanceMarkInput,
   type AttendanceTotal,
   type Page,
   type PageQuery,
 } from '@sivitas/contract';
-import { z } from 'zod';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
+import { idSortKeySchema } from '../sortKeys';
 
 const MARK_COLUMNS = `session_id AS "sessionId", student_id AS "studentId", mark.status,
   marked_at AS "markedAt", idempotency_key AS "idempotencyKey"`;
@@ -18,8 +17,6 @@ const MARK_COLUMNS = `session_id AS "sessionId", student_id AS "studentId", mark
 export const MARK_COUNTS_SQL = `json_build_object(${ATTENDANCE_STATUSES.map(
   status => `'${status}', count(*) FILTER (WHERE mark.status = '${status}')`,
 ).join(', ')})`;
-
-const sortKeySchema = z.tuple([idSchema]);
 
 /** Selects a section's actively enrolled students, or only `studentId` among them. */
 export interface StudentFilter {
@@ -34,7 +31,7 @@ export async function selectMarks(
   { sessionId, sectionId, studentId }: StudentFilter & { sessionId: string },
   { cursor, limit }: PageQuery,
 ): Promise<Page<AttendanceMark>> {
-  const [afterStudentId] = decodeCursor(cursor, sortKeySchema) ?? [MIN_UUID];
+  const [afterStudentId] = decodeCursor(cursor, idSortKeySchema) ?? [MIN_UUID];
   const rows = await database.queryRows<AttendanceMark>(
     `SELECT ${MARK_COLUMNS}
      FROM attendance_marks mark JOIN enrollments enrollment USING (institution_id, student_id)
@@ -65,7 +62,7 @@ export async function selectStudentCounts(
   { sectionId, studentId }: StudentFilter,
   { cursor, limit }: PageQuery,
 ): Promise<Page<StudentCounts>> {
-  const [afterStudentId] = decodeCursor(cursor, sortKeySchema) ?? [MIN_UUID];
+  const [afterStudentId] = decodeCursor(cursor, idSortKeySchema) ?? [MIN_UUID];
   const rows = await database.queryRows<StudentCounts>(
     `SELECT student_id AS "studentId", (
        SELECT ${MARK_COUNTS_SQL} FROM attendance_sessions session

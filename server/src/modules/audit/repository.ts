@@ -1,22 +1,13 @@
-import {
-  idSchema,
-  timestampSchema,
-  type AuditEntry,
-  type AuditListQuery,
-  type AuditRecord,
-  type Page,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { AuditEntry, AuditListQuery, AuditRecord, Page } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
+import { timestampSortKeySchema } from '../sortKeys';
 
 export async function selectAuditEntries(
   { database, institutionId }: InstitutionContext,
   { entityType, entityId, cursor, limit }: AuditListQuery,
 ): Promise<Page<AuditEntry>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryUnprepared<AuditEntry>(
     `SELECT id, entity_type AS "entityType", entity_id AS "entityId", entity_label AS "entityLabel",
        action, changes, created_at AS "createdAt", actor_id AS "actorId",
@@ -27,7 +18,7 @@ export async function selectAuditEntries(
        AND ($5::uuid IS NULL OR entity_id = $5)
      ORDER BY created_at DESC, id DESC
      LIMIT $6`,
-    [institutionId, beforeTime, beforeId, entityType, entityId, limit + 1],
+    [institutionId, ...sortKey, entityType, entityId, limit + 1],
   );
   return createPage(rows, limit, entry => [entry.createdAt, entry.id]);
 }

@@ -1,14 +1,8 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type PageQuery,
-  type Participation,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Page, PageQuery, Participation } from '@sivitas/contract';
 import type { MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
 import type { Database } from '../../infrastructure/database/database';
+import { timestampSortKeySchema } from '../sortKeys';
 
 /** A registration with its activity. */
 export interface ParticipationRow extends Participation {
@@ -50,8 +44,6 @@ const SELECT_CERTIFICATE = `SELECT ${PARTICIPATION_COLUMNS},
   JOIN members organizer
     ON (organizer.institution_id, organizer.id) = (institution.id, activity.organizer_id)`;
 
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
-
 export function findOwnCertificate(
   { database, institutionId, actor }: MemberContext,
   activityId: string,
@@ -78,7 +70,7 @@ export async function selectPastParticipations(
   { database, institutionId, actor, now }: MemberContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ParticipationRow>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<ParticipationRow>(
     `SELECT ${PARTICIPATION_COLUMNS} FROM ${PARTICIPATION_TABLES}
      WHERE registration.institution_id = $1 AND registration.member_id = $2
@@ -86,7 +78,7 @@ export async function selectPastParticipations(
        AND (activity.start_at, activity.id) < ($4, $5)
      ORDER BY activity.start_at DESC, activity.id DESC
      LIMIT $6`,
-    [institutionId, actor.id, now, beforeTime, beforeId, limit + 1],
+    [institutionId, actor.id, now, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, row => [row.startAt, row.activityId]);
 }

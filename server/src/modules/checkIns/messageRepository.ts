@@ -1,13 +1,7 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type PageQuery,
-  type RegistrantMessage,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Page, PageQuery, RegistrantMessage } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
+import { timestampSortKeySchema } from '../sortKeys';
 
 const SELECT_MESSAGES = `SELECT message.id, message.activity_id AS "activityId",
     message.sender_id AS "senderId", sender.full_name AS "senderName", message.body,
@@ -16,20 +10,18 @@ const SELECT_MESSAGES = `SELECT message.id, message.activity_id AS "activityId",
   JOIN members sender ON sender.institution_id = $1 AND sender.id = message.sender_id
   WHERE message.institution_id = $1`;
 
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
-
 export async function selectMessages(
   { database, institutionId }: InstitutionContext,
   activityId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<RegistrantMessage>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<RegistrantMessage>(
     `${SELECT_MESSAGES} AND message.activity_id = $2
        AND (message.created_at, message.id) < ($3, $4)
      ORDER BY message.created_at DESC, message.id DESC
      LIMIT $5`,
-    [institutionId, activityId, beforeTime, beforeId, limit + 1],
+    [institutionId, activityId, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, message => [message.createdAt, message.id]);
 }

@@ -1,17 +1,16 @@
-import {
-  idSchema,
-  timestampSchema,
-  type CheckIn,
-  type CheckInInput,
-  type Page,
-  type PageQuery,
-  type Registrant,
-  type WaitlistEntry,
+import type {
+  CheckIn,
+  CheckInInput,
+  Page,
+  PageQuery,
+  Registrant,
+  WaitlistEntry,
 } from '@sivitas/contract';
 import { z } from 'zod';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
 import { buildMemberSummarySql, type MemberSummaryRow } from '../members/summary';
+import { timestampSortKeySchema } from '../sortKeys';
 
 export type RegistrantRow = Omit<Registrant, 'member'> & { member: MemberSummaryRow };
 type WaitlistRow = Omit<WaitlistEntry, 'member'> & {
@@ -39,7 +38,6 @@ const SELECT_REGISTRANTS = `SELECT ${ENTRY_COLUMNS}, entry.checked_in_at AS "che
 const CHECK_IN_COLUMNS = `activity_id AS "activityId", member_id AS "memberId",
   checked_in_at AS "checkedInAt"`;
 
-const registrantSortKeySchema = z.tuple([timestampSchema, idSchema]);
 const waitlistSortKeySchema = z.tuple([z.int()]);
 
 export async function selectRegistrants(
@@ -47,13 +45,12 @@ export async function selectRegistrants(
   activityId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<RegistrantRow>> {
-  const sortKey = decodeCursor(cursor, registrantSortKeySchema);
-  const [afterTime, afterId] = sortKey ?? ['-infinity', MIN_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['-infinity', MIN_UUID];
   const rows = await database.queryRows<RegistrantRow>(
     `${SELECT_REGISTRANTS} AND (entry.created_at, entry.member_id) > ($3, $4)
      ORDER BY entry.created_at, entry.member_id
      LIMIT $5`,
-    [institutionId, activityId, afterTime, afterId, limit + 1],
+    [institutionId, activityId, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, row => [row.createdAt, row.memberId]);
 }

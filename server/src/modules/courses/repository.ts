@@ -1,28 +1,19 @@
-import {
-  courseSchema,
-  idSchema,
-  type Course,
-  type CourseInput,
-  type CourseListQuery,
-  type Page,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Course, CourseInput, CourseListQuery, Page } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
 import { ACTIVE_TERM_ID } from '../sections/readRepository';
+import { textSortKeySchema } from '../sortKeys';
 
 const COURSE_COLUMNS = `id, code, title, credits, unit, (
     SELECT count(*) FROM sections
     WHERE institution_id = $1 AND course_id = courses.id AND term_id = ${ACTIVE_TERM_ID}
   ) AS "activeSectionCount"`;
 
-const sortKeySchema = z.tuple([courseSchema.shape.title, idSchema]);
-
 export async function selectCourses(
   { database, institutionId }: InstitutionContext,
   { query, cursor, limit }: CourseListQuery,
 ): Promise<Page<Course>> {
-  const [afterTitle, afterId] = decodeCursor(cursor, sortKeySchema) ?? ['', MIN_UUID];
+  const [afterTitle, afterId] = decodeCursor(cursor, textSortKeySchema) ?? ['', MIN_UUID];
   const rows = await database.queryUnprepared<Course>(
     `SELECT ${COURSE_COLUMNS} FROM courses
      WHERE institution_id = $1 AND (title, id) > ($2, $3)

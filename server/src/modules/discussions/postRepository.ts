@@ -1,14 +1,8 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type Post,
-  type PostListQuery,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Page, Post, PostListQuery } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID, MIN_UUID } from '../../http/pagination';
 import { buildMemberSummarySql } from '../members/summary';
+import { timestampSortKeySchema } from '../sortKeys';
 import type { AuthoredRow } from './authors';
 
 type PostRow = AuthoredRow<Post>;
@@ -19,8 +13,6 @@ const POST_COLUMNS = `post.id, post.thread_id AS "threadId", post.author_id AS "
 
 const AUTHOR_JOIN =
   'JOIN members author ON author.institution_id = $1 AND author.id = post.author_id';
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 const sortByOrder = {
   oldest: { operator: '>', direction: 'ASC', firstKey: ['-infinity', MIN_UUID] },
@@ -33,14 +25,14 @@ export async function selectPosts(
   { order, cursor, limit }: PostListQuery,
 ): Promise<Page<PostRow>> {
   const { operator, direction, firstKey } = sortByOrder[order];
-  const [cursorTime, cursorId] = decodeCursor(cursor, sortKeySchema) ?? firstKey;
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? firstKey;
   const rows = await database.queryRows<PostRow>(
     `SELECT ${POST_COLUMNS} FROM posts post ${AUTHOR_JOIN}
      WHERE post.institution_id = $1 AND post.thread_id = $2
        AND (post.created_at, post.id) ${operator} ($3, $4)
      ORDER BY post.created_at ${direction}, post.id ${direction}
      LIMIT $5`,
-    [institutionId, threadId, cursorTime, cursorId, limit + 1],
+    [institutionId, threadId, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, post => [post.createdAt, post.id]);
 }

@@ -1,15 +1,8 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Page,
-  type Thread,
-  type ThreadInput,
-  type ThreadListQuery,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Page, Thread, ThreadInput, ThreadListQuery } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
 import { buildMemberSummarySql } from '../members/summary';
+import { timestampSortKeySchema } from '../sortKeys';
 import type { AuthoredRow } from './authors';
 
 const THREAD_COLUMNS = `thread.id, thread.scope, thread.scope_id AS "scopeId", thread.title,
@@ -26,13 +19,11 @@ const THREAD_COLUMNS = `thread.id, thread.scope, thread.scope_id AS "scopeId", t
 const THREAD_TABLES = `threads thread
   JOIN members author ON author.institution_id = $1 AND author.id = thread.author_id`;
 
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
-
 export async function selectThreads(
   { database, institutionId }: InstitutionContext,
   { scope, scopeId, cursor, limit }: ThreadListQuery,
 ): Promise<Page<AuthoredRow<Thread>>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const scopeColumn = scope === 'section' ? 'section_id' : 'group_id';
   const rows = await database.queryRows<AuthoredRow<Thread>>(
     `SELECT ${THREAD_COLUMNS} FROM ${THREAD_TABLES}
@@ -40,7 +31,7 @@ export async function selectThreads(
        AND (thread.last_activity_at, thread.id) < ($3, $4)
      ORDER BY thread.last_activity_at DESC, thread.id DESC
      LIMIT $5`,
-    [institutionId, scopeId, beforeTime, beforeId, limit + 1],
+    [institutionId, scopeId, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, thread => [thread.lastActivityAt, thread.id]);
 }

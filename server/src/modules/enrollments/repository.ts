@@ -1,8 +1,8 @@
 import type { Enrollment, Page, PageQuery } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
-import { memberSortKeySchema } from '../members/repository';
 import { buildMemberSummarySql, type MemberSummaryRow } from '../members/summary';
+import { textSortKeySchema } from '../sortKeys';
 
 export type EnrollmentRow = Omit<Enrollment, 'student'> & { student: MemberSummaryRow };
 
@@ -18,7 +18,7 @@ export async function selectActiveEnrollments(
   sectionId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<EnrollmentRow>> {
-  const [afterName, afterId] = decodeCursor(cursor, memberSortKeySchema) ?? ['', MIN_UUID];
+  const [afterName, afterId] = decodeCursor(cursor, textSortKeySchema) ?? ['', MIN_UUID];
   const rows = await database.queryRows<EnrollmentRow>(
     `SELECT ${ENROLLMENT_COLUMNS} FROM enrollments enrollment ${STUDENT_JOIN}
      WHERE enrollment.institution_id = $1 AND enrollment.section_id = $2

@@ -1,14 +1,8 @@
-import {
-  idSchema,
-  timestampSchema,
-  type GroupFile,
-  type Page,
-  type PageQuery,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { GroupFile, Page, PageQuery } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
 import { FILE_COLUMNS } from '../files/repository';
+import { timestampSortKeySchema } from '../sortKeys';
 
 const GROUP_FILE_COLUMNS = `shared.id, shared.group_id AS "groupId", ${FILE_COLUMNS},
   '/group-files/' || shared.id || '/file' AS "fileUrl", shared.uploaded_by AS "uploadedBy",
@@ -18,21 +12,19 @@ const GROUP_FILE_TABLES = `group_files shared
   JOIN files file ON file.institution_id = $1 AND file.id = shared.file_id
   JOIN members uploader ON uploader.institution_id = $1 AND uploader.id = shared.uploaded_by`;
 
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
-
 export async function selectGroupFiles(
   { database, institutionId }: InstitutionContext,
   groupId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<GroupFile>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<GroupFile>(
     `SELECT ${GROUP_FILE_COLUMNS} FROM ${GROUP_FILE_TABLES}
      WHERE shared.institution_id = $1 AND shared.group_id = $2
        AND (shared.created_at, shared.id) < ($3, $4)
      ORDER BY shared.created_at DESC, shared.id DESC
      LIMIT $5`,
-    [institutionId, groupId, beforeTime, beforeId, limit + 1],
+    [institutionId, groupId, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, file => [file.createdAt, file.id]);
 }

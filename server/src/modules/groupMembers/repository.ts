@@ -1,15 +1,8 @@
-import {
-  idSchema,
-  timestampSchema,
-  type GroupInvitation,
-  type Page,
-  type PageQuery,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { GroupInvitation, Page, PageQuery } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID, MIN_UUID } from '../../http/pagination';
-import { memberSortKeySchema } from '../members/repository';
 import { buildMemberSummarySql, type MemberSummaryRow } from '../members/summary';
+import { textSortKeySchema, timestampSortKeySchema } from '../sortKeys';
 
 const SELECT_INVITATIONS = `SELECT invitation.group_id AS "groupId", groups.name AS "groupName",
     invitation.member_id AS "memberId", inviter.full_name AS "inviterName",
@@ -21,14 +14,12 @@ const SELECT_INVITATIONS = `SELECT invitation.group_id AS "groupId", groups.name
   JOIN groups ON groups.institution_id = $1 AND groups.id = invitation.group_id
   JOIN members inviter ON inviter.institution_id = $1 AND inviter.id = invitation.invited_by`;
 
-const invitationSortKeySchema = z.tuple([timestampSchema, idSchema]);
-
 export async function selectGroupMembers(
   { database, institutionId }: InstitutionContext,
   groupId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<MemberSummaryRow>> {
-  const [afterName, afterId] = decodeCursor(cursor, memberSortKeySchema) ?? ['', MIN_UUID];
+  const [afterName, afterId] = decodeCursor(cursor, textSortKeySchema) ?? ['', MIN_UUID];
   const rows = await database.queryRows<{ member: MemberSummaryRow }>(
     `SELECT ${buildMemberSummarySql('member')} AS member
      FROM group_members membership
@@ -87,7 +78,7 @@ export async function selectOwnInvitations(
   { database, institutionId, actor }: MemberContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<GroupInvitation>> {
-  const sortKey = decodeCursor(cursor, invitationSortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<GroupInvitation>(
     `${SELECT_INVITATIONS}
      WHERE invitation.institution_id = $1 AND invitation.member_id = $2

@@ -1,16 +1,8 @@
-import {
-  groupInputSchema,
-  idSchema,
-  type Group,
-  type GroupInput,
-  type GroupListQuery,
-  type GroupUpdate,
-  type Page,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Group, GroupInput, GroupListQuery, GroupUpdate, Page } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
 import { buildMemberSummarySql, type MemberSummaryRow } from '../members/summary';
+import { textSortKeySchema } from '../sortKeys';
 
 type GroupRow = Omit<Group, 'owner'> & { owner: MemberSummaryRow };
 
@@ -23,13 +15,11 @@ const GROUP_COLUMNS = `groups.id, groups.name, groups.created_at AS "createdAt",
 const GROUP_TABLES = `groups
   JOIN members owner ON owner.institution_id = $1 AND owner.id = groups.owner_id`;
 
-const sortKeySchema = z.tuple([groupInputSchema.shape.name, idSchema]);
-
 export async function selectGroups(
   { database, institutionId, actor }: MemberContext,
   { view, query, cursor, limit }: GroupListQuery,
 ): Promise<Page<GroupRow>> {
-  const [afterName, afterId] = decodeCursor(cursor, sortKeySchema) ?? ['', MIN_UUID];
+  const [afterName, afterId] = decodeCursor(cursor, textSortKeySchema) ?? ['', MIN_UUID];
   const values = [institutionId, afterName, afterId, query || null, limit + 1];
   const membershipJoin = `JOIN group_members membership ON membership.institution_id = $1
     AND membership.group_id = groups.id AND membership.member_id = $6`;

@@ -1,22 +1,14 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Material,
-  type Page,
-  type PageQuery,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Material, Page, PageQuery } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
 import { FILE_COLUMNS } from '../files/repository';
+import { timestampSortKeySchema } from '../sortKeys';
 
 const MATERIAL_COLUMNS = `material.id, section_id AS "sectionId", title,
   uploaded_by AS "uploadedBy", created_at AS "createdAt",
   '/materials/' || material.id || '/file' AS "fileUrl", ${FILE_COLUMNS}`;
 const MATERIAL_TABLES = `materials material
   JOIN files file ON file.institution_id = material.institution_id AND file.id = material.file_id`;
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export type StoredMaterial = Material & { fileId: string };
 
@@ -25,13 +17,13 @@ export async function selectMaterials(
   sectionId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Material>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<Material>(
     `SELECT ${MATERIAL_COLUMNS} FROM ${MATERIAL_TABLES}
      WHERE material.institution_id = $1 AND section_id = $2 AND (created_at, material.id) < ($3, $4)
      ORDER BY created_at DESC, material.id DESC
      LIMIT $5`,
-    [institutionId, sectionId, beforeTime, beforeId, limit + 1],
+    [institutionId, sectionId, ...sortKey, limit + 1],
   );
   return createPage(rows, limit, material => [material.createdAt, material.id]);
 }

@@ -1,15 +1,8 @@
-import {
-  createOptionalTextSchema,
-  idSchema,
-  type Member,
-  type MemberInput,
-  type MemberListQuery,
-  type Page,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Member, MemberInput, MemberListQuery, Page } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
 import type { SsoSettings } from '../../infrastructure/sso/settings';
+import { textSortKeySchema } from '../sortKeys';
 import type { WithPhotoFileId } from './summary';
 
 export type MemberRow = WithPhotoFileId<Member>;
@@ -21,9 +14,6 @@ export const MEMBER_COLUMNS = `id, institution_id AS "institutionId", member_num
 
 const INPUT_COLUMN_TYPES = `"memberNumber" text, "fullName" text, email text, role text, unit text,
   active boolean, "canOrganize" boolean`;
-
-/** The cursor of a list ordered by name. It holds the full name and the member's id. */
-export const memberSortKeySchema = z.tuple([createOptionalTextSchema(200), idSchema]);
 
 export function findMember(
   { database, institutionId }: InstitutionContext,
@@ -39,7 +29,7 @@ export async function selectMembers(
   { database, institutionId }: InstitutionContext,
   { query, role, status, cursor, limit }: MemberListQuery,
 ): Promise<Page<MemberRow>> {
-  const [afterName, afterId] = decodeCursor(cursor, memberSortKeySchema) ?? ['', MIN_UUID];
+  const [afterName, afterId] = decodeCursor(cursor, textSortKeySchema) ?? ['', MIN_UUID];
   const rows = await database.queryUnprepared<MemberRow>(
     `SELECT ${MEMBER_COLUMNS} FROM members
      WHERE institution_id = $1

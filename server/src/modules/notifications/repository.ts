@@ -1,14 +1,7 @@
-import {
-  idSchema,
-  timestampSchema,
-  type Notification,
-  type NotificationContent,
-  type Page,
-  type PageQuery,
-} from '@sivitas/contract';
-import { z } from 'zod';
+import type { Notification, NotificationContent, Page, PageQuery } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
+import { timestampSortKeySchema } from '../sortKeys';
 
 interface NotificationRow {
   id: string;
@@ -16,8 +9,6 @@ interface NotificationRow {
   createdAt: string;
   readAt: string | null;
 }
-
-const sortKeySchema = z.tuple([timestampSchema, idSchema]);
 
 export async function insertNotifications(
   { database, institutionId, now }: InstitutionContext,
@@ -35,14 +26,14 @@ export async function selectNotifications(
   { database, institutionId, actor }: MemberContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Notification>> {
-  const [beforeTime, beforeId] = decodeCursor(cursor, sortKeySchema) ?? ['infinity', MAX_UUID];
+  const sortKey = decodeCursor(cursor, timestampSortKeySchema) ?? ['infinity', MAX_UUID];
   const rows = await database.queryRows<NotificationRow>(
     `SELECT id, content, created_at AS "createdAt", read_at AS "readAt"
      FROM notifications
      WHERE institution_id = $1 AND member_id = $2 AND (created_at, id) < ($3, $4)
      ORDER BY created_at DESC, id DESC
      LIMIT $5`,
-    [institutionId, actor.id, beforeTime, beforeId, limit + 1],
+    [institutionId, actor.id, ...sortKey, limit + 1],
   );
   const notifications = rows.map(({ content, ...row }) => ({ ...row, ...content }));
   return createPage(notifications, limit, ({ createdAt, id }) => [createdAt, id]);

@@ -1,5 +1,4 @@
 import {
-  createOptionalTextSchema,
   dateSchema,
   idSchema,
   type CourseSection,
@@ -13,6 +12,7 @@ import {
 import { z } from 'zod';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
+import { idSortKeySchema, sortTextSchema } from '../sortKeys';
 import { IS_ENROLLED_COLUMN } from './accessRepository';
 
 type SectionDetailRow = Omit<SectionDetail, 'isArchived' | 'canManage'> & {
@@ -38,10 +38,8 @@ export const ACTIVE_TERM_ID = '(SELECT id FROM terms WHERE institution_id = $1 A
 /** The term $2, or the active term when $2 is NULL. */
 const LISTED_TERM_ID = `coalesce($2, ${ACTIVE_TERM_ID})`;
 
-const textKeySchema = createOptionalTextSchema(200);
-const sortKeySchema = z.tuple([textKeySchema, textKeySchema, idSchema]);
-const courseSectionSortKeySchema = z.tuple([dateSchema, textKeySchema, idSchema]);
-const dueCountSortKeySchema = z.tuple([idSchema]);
+const sortKeySchema = z.tuple([sortTextSchema, sortTextSchema, idSchema]);
+const courseSectionSortKeySchema = z.tuple([dateSchema, sortTextSchema, idSchema]);
 
 function decodeSortKey(cursor: string | undefined): z.infer<typeof sortKeySchema> {
   return decodeCursor(cursor, sortKeySchema) ?? ['', '', MIN_UUID];
@@ -126,7 +124,7 @@ export async function selectDueCounts(
   { database, institutionId, actor, now }: MemberContext,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SectionDueCount>> {
-  const [afterId] = decodeCursor(cursor, dueCountSortKeySchema) ?? [MIN_UUID];
+  const [afterId] = decodeCursor(cursor, idSortKeySchema) ?? [MIN_UUID];
   const rows = await database.queryRows<SectionDueCount>(
     `SELECT section_id AS "sectionId", count(*) AS "dueCount", min(due_at) AS "nextDueAt"
      FROM enrollments enrollment
