@@ -40,6 +40,9 @@ export const searchQuerySchema = createOptionalTextSchema(100).optional();
 export const languageSchema = z.enum(['en', 'id']);
 export type Language = z.infer<typeof languageSchema>;
 
+/** Selects the language of a page or a workbook. */
+export const languageQuerySchema = z.object({ language: languageSchema.default('id') });
+
 /** Reads `85,5` and `85.5` alike. Returns null for blank text and NaN for any other text. */
 export function parseDecimal(text: string): number | null {
   const trimmed = text.trim();

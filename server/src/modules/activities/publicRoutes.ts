@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
-import { APP_LINK_PREFIX, idParamsSchema } from '@sivitas/contract';
-import { html } from 'hono/html';
+import { idParamsSchema } from '@sivitas/contract';
 import { getPageLanguage, respondWithPage } from '../../http/htmlPage';
 import { describeFileResponse } from '../../http/openapi';
 import { createPublicRouter } from '../../http/router';
+import { createAppLinkPage } from '../appLinkPage';
 
 const textByLanguage = {
   en: {
@@ -32,10 +32,7 @@ activityPageRouter.openapi(
   // The page reads no record, so it does not even reveal whether the activity exists.
   c => {
     const language = getPageLanguage(c);
-    const { title, body, openApp } = textByLanguage[language];
-    const appUrl = `${APP_LINK_PREFIX}activities/${c.req.valid('param').id}`;
-    const content = html`<p>${body}</p>
-      <a href="${appUrl}">${openApp}</a>`;
-    return respondWithPage(c, { language, title, content, redirectUrl: appUrl });
+    const appPath = `activities/${c.req.valid('param').id}`;
+    return respondWithPage(c, createAppLinkPage(appPath, language, textByLanguage[language]));
   },
 );

@@ -7,11 +7,10 @@ import {
   attendanceTotalSchema,
   createPageSchema,
   idParamsSchema,
-  languageSchema,
+  languageQuerySchema,
   pageQuerySchema,
   XLSX_MIME_TYPE,
 } from '@sivitas/contract';
-import { z } from 'zod';
 import { respondWithDownload } from '../../http/downloads';
 import {
   describeCreatedResponse,
@@ -113,7 +112,7 @@ attendanceRouter.openapi(
     summary: "Download a section's attendance as a workbook",
     request: {
       params: idParamsSchema,
-      query: z.object({ language: languageSchema.default('id') }),
+      query: languageQuerySchema,
     },
     responses: describeFileResponse(XLSX_MIME_TYPE),
   }),

@@ -1,9 +1,9 @@
 import { createRoute } from '@hono/zod-openapi';
-import { APP_LINK_PREFIX, idParamsSchema, selfCheckInInputSchema } from '@sivitas/contract';
-import { html } from 'hono/html';
+import { idParamsSchema, selfCheckInInputSchema } from '@sivitas/contract';
 import { getPageLanguage, respondWithPage } from '../../http/htmlPage';
 import { describeFileResponse } from '../../http/openapi';
 import { createPublicRouter } from '../../http/router';
+import { createAppLinkPage } from '../appLinkPage';
 
 const textByLanguage = {
   en: {
@@ -33,10 +33,7 @@ checkInPageRouter.openapi(
   c => {
     const { id, code } = c.req.valid('param');
     const language = getPageLanguage(c);
-    const text = textByLanguage[language];
-    const redirectUrl = `${APP_LINK_PREFIX}activities/${id}/check-in?code=${code}`;
-    const content = html`<p>${text.body}</p>
-      <a href="${redirectUrl}">${text.openApp}</a>`;
-    return respondWithPage(c, { language, title: text.title, content, redirectUrl });
+    const appPath = `activities/${id}/check-in?code=${code}`;
+    return respondWithPage(c, createAppLinkPage(appPath, language, textByLanguage[language]));
   },
 );

@@ -6,7 +6,7 @@ import {
   createPageSchema,
   idParamsSchema,
   idSchema,
-  languageSchema,
+  languageQuerySchema,
   pageQuerySchema,
   registrantMessageInputSchema,
   registrantMessageSchema,
@@ -15,7 +15,6 @@ import {
   waitlistEntrySchema,
   XLSX_MIME_TYPE,
 } from '@sivitas/contract';
-import { z } from 'zod';
 import { respondWithDownload } from '../../http/downloads';
 import {
   describeCreatedResponse,
@@ -56,7 +55,7 @@ checkInRouter.openapi(
     summary: 'Download the registrants as a workbook',
     request: {
       params: idParamsSchema,
-      query: z.object({ language: languageSchema.default('id') }),
+      query: languageQuerySchema,
     },
     responses: describeFileResponse(XLSX_MIME_TYPE),
   }),
