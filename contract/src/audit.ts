@@ -13,7 +13,7 @@ export const auditEntityTypeSchema = z.enum([
 ]);
 export type AuditEntityType = z.infer<typeof auditEntityTypeSchema>;
 
-export const auditRecordSchema = z.object({
+const auditRecordSchema = z.object({
   entityType: auditEntityTypeSchema,
   entityId: z.string(),
   /** The record's name at the time of the change, which outlives a deletion. */

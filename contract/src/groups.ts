@@ -58,4 +58,4 @@ export const groupFileSchema = attachmentSchema.extend({
 });
 export type GroupFile = z.infer<typeof groupFileSchema>;
 
-export const groupFileFieldsSchema = z.object({ id: idSchema.optional() });
+export const groupFileInputSchema = z.object({ id: idSchema.optional() });

@@ -17,12 +17,12 @@ import {
 import { createMemberRouter } from '../../http/router';
 import { insertFeedReadReceipts } from './repository';
 import {
+  createAnnouncement,
   editAnnouncement,
   getAnnouncement,
   getEmailDelivery,
   listAnnouncements,
   markAnnouncementRead,
-  postAnnouncement,
   retryEmailDelivery,
   withdrawAnnouncement,
 } from './service';
@@ -48,7 +48,7 @@ announcementRouter.openapi(
     request: { body: describeJsonBody(announcementInputSchema) },
     responses: describeCreatedResponse(announcementSchema),
   }),
-  async c => c.json(await postAnnouncement(c.var.context, c.req.valid('json')), 201),
+  async c => c.json(await createAnnouncement(c.var.context, c.req.valid('json')), 201),
 );
 
 announcementRouter.openapi(

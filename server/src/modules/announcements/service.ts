@@ -34,17 +34,23 @@ interface Audience {
   scopeId?: string | null;
 }
 
-async function assertCanRead(context: MemberContext, { scope, scopeId }: Audience): Promise<void> {
+async function assertCanReadAudience(
+  context: MemberContext,
+  { scope, scopeId }: Audience,
+): Promise<void> {
   if (scopeId && (scope === 'section' || scope === 'group')) {
     await assertCanReadScope(context, scope, scopeId);
   }
 }
 
 /** Admins post to the campus, lecturers to their sections, and members to their groups. */
-async function assertCanPost(context: MemberContext, { scope, scopeId }: Audience): Promise<void> {
+async function assertCanPostToAudience(
+  context: MemberContext,
+  { scope, scopeId }: Audience,
+): Promise<void> {
   if (!scopeId) assertIsAdmin(context);
   else if (scope === 'section') await assertCanManageSection(context, scopeId);
-  else await assertCanRead(context, { scope, scopeId });
+  else await assertCanReadAudience(context, { scope, scopeId });
 }
 
 function toAnnouncement(
@@ -67,7 +73,7 @@ export async function listAnnouncements(
   context: MemberContext,
   query: AnnouncementListQuery,
 ): Promise<Page<Announcement>> {
-  await assertCanRead(context, query);
+  await assertCanReadAudience(context, query);
   return mapPage(await selectAnnouncements(context, query), row => toAnnouncement(context, row));
 }
 
@@ -89,15 +95,15 @@ export async function getAnnouncement(
     await findAnnouncement(context, announcementId),
     `announcement ${announcementId}`,
   );
-  await assertCanRead(context, row);
+  await assertCanReadAudience(context, row);
   return toAnnouncement(context, row);
 }
 
-export async function postAnnouncement(
+export async function createAnnouncement(
   context: MemberContext,
   input: AnnouncementInput,
 ): Promise<Announcement> {
-  await assertCanPost(context, input);
+  await assertCanPostToAudience(context, input);
   const announcementId = input.id ?? randomUUID();
   await runInTransaction(context, async transaction => {
     const isNew = await insertAnnouncement(transaction, announcementId, input);

@@ -16,7 +16,7 @@ export interface ExportRow {
   statusBySessionId: Record<string, AttendanceStatus>;
 }
 
-export function selectExportHeading(
+export function findExportHeading(
   { database, institutionId }: InstitutionContext,
   sectionId: string,
 ): Promise<ExportHeading | undefined> {

@@ -7,9 +7,9 @@ import {
   type WorkbookColumn,
 } from '../../infrastructure/spreadsheets/writeWorkbook';
 import { assertCanManageSection } from '../sections/access';
-import { selectExportHeading, selectExportRows, type ExportRow } from './exportRepository';
+import { findExportHeading, selectExportRows, type ExportRow } from './exportRepository';
 
-const textsByLanguage = {
+const textByLanguage = {
   en: {
     title: 'Attendance',
     memberNumber: 'Member number',
@@ -34,32 +34,32 @@ export async function exportAttendance(
 ): Promise<Download> {
   await assertCanManageSection(context, sectionId);
   const { courseCode, sectionName, sessions } = requireFound(
-    await selectExportHeading(context, sectionId),
+    await findExportHeading(context, sectionId),
     `section ${sectionId}`,
   );
   const sessionIds = sessions.map(session => session.id);
   const rows = await selectExportRows(context, sectionId, sessionIds);
-  const texts = textsByLanguage[language];
+  const text = textByLanguage[language];
 
   const sessionColumns = sessions.map(({ id, date }, index): WorkbookColumn<ExportRow> => ({
     header: `${index + 1} (${date})`,
     width: 16,
     getValue(row) {
       const status = row.statusBySessionId[id];
-      return status ? texts.statuses[status] : null;
+      return status ? text.statuses[status] : null;
     },
   }));
   const countColumns = ATTENDANCE_STATUSES.map((status): WorkbookColumn<ExportRow> => ({
-    header: texts.statuses[status],
+    header: text.statuses[status],
     width: 11,
     getValue: row => row.counts[status],
   }));
   const columns: WorkbookColumn<ExportRow>[] = [
-    { header: texts.memberNumber, width: 20, getValue: row => row.memberNumber },
-    { header: texts.fullName, width: 32, getValue: row => row.fullName },
+    { header: text.memberNumber, width: 20, getValue: row => row.memberNumber },
+    { header: text.fullName, width: 32, getValue: row => row.fullName },
     ...sessionColumns,
     ...countColumns,
-    { header: texts.rate, width: 16, getValue: row => calculateAttendanceRatePct(row.counts) },
+    { header: text.rate, width: 16, getValue: row => calculateAttendanceRatePct(row.counts) },
   ];
-  return createWorkbookDownload(`${texts.title} ${courseCode} ${sectionName}`, columns, rows);
+  return createWorkbookDownload(`${text.title} ${courseCode} ${sectionName}`, columns, rows);
 }

@@ -5,7 +5,7 @@ import type { Database } from '../../infrastructure/database/database';
 import { timestampSortKeySchema } from '../sortKeys';
 
 /** A registration with its activity. */
-export interface ParticipationRow extends Participation {
+interface ParticipationRow extends Participation {
   activityId: string;
   activityTitle: string;
   place: string;

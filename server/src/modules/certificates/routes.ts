@@ -10,7 +10,7 @@ import {
 import { respondWithDownload } from '../../http/downloads';
 import { describeFileResponse, describeOkResponse } from '../../http/openapi';
 import { createMemberRouter } from '../../http/router';
-import { createCertificateDownload, getCertificate, listActivityHistory } from './service';
+import { exportCertificate, getCertificate, listActivityHistory } from './service';
 
 export const certificateRouter = createMemberRouter();
 
@@ -34,7 +34,7 @@ certificateRouter.openapi(
     responses: describeFileResponse(PDF_MIME_TYPE),
   }),
   async c =>
-    respondWithDownload(c, await createCertificateDownload(c.var.context, c.req.valid('param').id)),
+    respondWithDownload(c, await exportCertificate(c.var.context, c.req.valid('param').id)),
 );
 
 certificateRouter.openapi(

@@ -69,7 +69,7 @@ export async function getCertificate(
   return toCertificate(context, await getValidCertificateRow(context, activityId));
 }
 
-export async function createCertificateDownload(
+export async function exportCertificate(
   context: MemberContext,
   activityId: string,
 ): Promise<Download> {

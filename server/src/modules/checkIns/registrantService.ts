@@ -66,7 +66,7 @@ export async function listMessages(
   return selectMessages(context, activityId, query);
 }
 
-export function sendMessage(
+export function createMessage(
   context: MemberContext,
   activityId: string,
   { id = randomUUID(), body }: RegistrantMessageInput,

@@ -24,11 +24,11 @@ import {
 } from '../../http/openapi';
 import { createMemberRouter } from '../../http/router';
 import {
+  createMessage,
   exportRegistrants,
   listMessages,
   listRegistrants,
   listWaitlist,
-  sendMessage,
 } from './registrantService';
 import { checkInWithCode, getCheckInCode, markCheckIn } from './service';
 
@@ -99,7 +99,7 @@ checkInRouter.openapi(
     responses: describeCreatedResponse(registrantMessageSchema),
   }),
   async c =>
-    c.json(await sendMessage(c.var.context, c.req.valid('param').id, c.req.valid('json')), 201),
+    c.json(await createMessage(c.var.context, c.req.valid('param').id, c.req.valid('json')), 201),
 );
 
 checkInRouter.openapi(

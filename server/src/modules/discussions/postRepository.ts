@@ -94,7 +94,7 @@ export function updatePostBody(
   );
 }
 
-export function erasePostBody(
+export function updatePostDeleted(
   { database, institutionId }: InstitutionContext,
   postId: string,
 ): Promise<PostRow | undefined> {

@@ -6,7 +6,13 @@ import { mapPage } from '../../http/pagination';
 import { assertIsOwnRecord } from '../clientIds';
 import { assertCanReadThread } from './access';
 import { attachAuthorPhotoUrl } from './authors';
-import { erasePostBody, findPost, insertPost, selectPosts, updatePostBody } from './postRepository';
+import {
+  findPost,
+  insertPost,
+  selectPosts,
+  updatePostBody,
+  updatePostDeleted,
+} from './postRepository';
 
 function createLockedError(threadId: string): AppError {
   return new AppError('thread_locked', `thread ${threadId} is locked`);
@@ -58,6 +64,6 @@ export async function removePost(context: MemberContext, postId: string): Promis
   const post = requireFound(await findPost(context, postId), `post ${postId}`);
   const { canModerate } = await assertCanReadThread(context, post.threadId);
   if (!canModerate) assertIsAuthor(context, post);
-  const row = requireFound(await erasePostBody(context, postId), `post ${postId}`);
+  const row = requireFound(await updatePostDeleted(context, postId), `post ${postId}`);
   return attachAuthorPhotoUrl(context, row);
 }

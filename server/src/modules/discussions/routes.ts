@@ -22,9 +22,9 @@ import { createMemberRouter } from '../../http/router';
 import { createPost, editPost, listPosts, removePost } from './postService';
 import {
   createThread,
-  deleteThread,
   getThread,
   listThreads,
+  removeThread,
   setThreadLocked,
 } from './threadService';
 
@@ -87,7 +87,7 @@ discussionRouter.openapi(
     responses: describeEmptyResponse(),
   }),
   async c => {
-    await deleteThread(c.var.context, c.req.valid('param').id);
+    await removeThread(c.var.context, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

@@ -88,7 +88,7 @@ export async function updateThreadLocked(
   ]);
 }
 
-export async function deleteThreadRow(
+export async function deleteThread(
   { database, institutionId }: InstitutionContext,
   threadId: string,
 ): Promise<void> {

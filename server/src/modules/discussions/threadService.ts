@@ -8,7 +8,7 @@ import { assertCanReadScope } from '../scopes/access';
 import { assertCanModerateThread } from './access';
 import { attachAuthorPhotoUrl } from './authors';
 import {
-  deleteThreadRow,
+  deleteThread,
   findThread,
   insertThread,
   selectThreads,
@@ -54,7 +54,7 @@ export async function setThreadLocked(
   return getThread(context, threadId);
 }
 
-export async function deleteThread(context: MemberContext, threadId: string): Promise<void> {
+export async function removeThread(context: MemberContext, threadId: string): Promise<void> {
   await assertCanModerateThread(context, threadId);
-  await deleteThreadRow(context, threadId);
+  await deleteThread(context, threadId);
 }

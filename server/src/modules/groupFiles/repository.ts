@@ -32,15 +32,15 @@ export async function selectGroupFiles(
 export function findGroupFile(
   { database, institutionId }: InstitutionContext,
   groupFileId: string,
-): Promise<(GroupFile & { storedFileId: string }) | undefined> {
+): Promise<(GroupFile & { fileId: string }) | undefined> {
   return database.queryFirstRow(
-    `SELECT ${GROUP_FILE_COLUMNS}, shared.file_id AS "storedFileId" FROM ${GROUP_FILE_TABLES}
+    `SELECT ${GROUP_FILE_COLUMNS}, shared.file_id AS "fileId" FROM ${GROUP_FILE_TABLES}
      WHERE shared.institution_id = $1 AND shared.id = $2`,
     [institutionId, groupFileId],
   );
 }
 
-export async function selectStoredFileIds(
+export async function selectFileIdsOfGroup(
   { database, institutionId }: InstitutionContext,
   groupId: string,
 ): Promise<string[]> {
@@ -54,12 +54,12 @@ export async function selectStoredFileIds(
 /** Does nothing when `id` is taken. */
 export async function insertGroupFile(
   { database, institutionId, actor, now }: MemberContext,
-  { id, groupId, storedFileId }: { id: string; groupId: string; storedFileId: string },
+  { id, groupId, fileId }: { id: string; groupId: string; fileId: string },
 ): Promise<void> {
   await database.execute(
     `INSERT INTO group_files (institution_id, id, group_id, file_id, uploaded_by, created_at)
      VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT DO NOTHING`,
-    [institutionId, id, groupId, storedFileId, actor.id, now],
+    [institutionId, id, groupId, fileId, actor.id, now],
   );
 }

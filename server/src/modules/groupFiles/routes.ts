@@ -2,7 +2,7 @@ import { createRoute } from '@hono/zod-openapi';
 import {
   ATTACHMENT_MIME_TYPES,
   createPageSchema,
-  groupFileFieldsSchema,
+  groupFileInputSchema,
   groupFileSchema,
   idParamsSchema,
   pageQuerySchema,
@@ -16,7 +16,7 @@ import {
   describeUploadBody,
 } from '../../http/openapi';
 import { createMemberRouter } from '../../http/router';
-import { deleteGroupFile, downloadGroupFile, listGroupFiles, uploadGroupFile } from './service';
+import { createGroupFile, listGroupFiles, openGroupFile, removeGroupFile } from './service';
 
 export const groupFileRouter = createMemberRouter();
 
@@ -37,10 +37,10 @@ groupFileRouter.openapi(
     method: 'post',
     path: '/groups/{id}/files',
     summary: 'Share a file with a group',
-    request: { params: idParamsSchema, body: describeUploadBody(groupFileFieldsSchema) },
+    request: { params: idParamsSchema, body: describeUploadBody(groupFileInputSchema) },
     responses: describeCreatedResponse(groupFileSchema),
   }),
-  async c => c.json(await uploadGroupFile(c.var.context, c.req.valid('param').id, c.req.raw), 201),
+  async c => c.json(await createGroupFile(c.var.context, c.req.valid('param').id, c.req.raw), 201),
 );
 
 groupFileRouter.openapi(
@@ -51,8 +51,7 @@ groupFileRouter.openapi(
     request: { params: idParamsSchema },
     responses: describeFileResponse(...ATTACHMENT_MIME_TYPES),
   }),
-  async c =>
-    respondWithDownload(c, await downloadGroupFile(c.var.context, c.req.valid('param').id)),
+  async c => respondWithDownload(c, await openGroupFile(c.var.context, c.req.valid('param').id)),
 );
 
 groupFileRouter.openapi(
@@ -64,7 +63,7 @@ groupFileRouter.openapi(
     responses: describeEmptyResponse(),
   }),
   async c => {
-    await deleteGroupFile(c.var.context, c.req.valid('param').id);
+    await removeGroupFile(c.var.context, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

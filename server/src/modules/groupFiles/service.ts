@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   ATTACHMENT_MIME_TYPES,
-  groupFileFieldsSchema,
+  groupFileInputSchema,
   type GroupFile,
   type Page,
   type PageQuery,
@@ -17,7 +17,7 @@ import { findGroupFile, insertGroupFile, selectGroupFiles } from './repository';
 async function getGroupFile(
   context: MemberContext,
   groupFileId: string,
-): Promise<GroupFile & { storedFileId: string }> {
+): Promise<GroupFile & { fileId: string }> {
   return requireFound(await findGroupFile(context, groupFileId), `group file ${groupFileId}`);
 }
 
@@ -30,7 +30,7 @@ export async function listGroupFiles(
   return selectGroupFiles(context, groupId, query);
 }
 
-export async function uploadGroupFile(
+export async function createGroupFile(
   context: MemberContext,
   groupId: string,
   request: Request,
@@ -39,35 +39,35 @@ export async function uploadGroupFile(
   const options = {
     request,
     mimeTypes: ATTACHMENT_MIME_TYPES,
-    fieldsSchema: groupFileFieldsSchema,
+    fieldsSchema: groupFileInputSchema,
   };
   return storeUpload(context, options, async (transaction, upload, { id = randomUUID() }) => {
-    await insertGroupFile(transaction, { id, groupId, storedFileId: upload.id });
-    const { storedFileId, ...groupFile } = await getGroupFile(transaction, id);
+    await insertGroupFile(transaction, { id, groupId, fileId: upload.id });
+    const { fileId, ...groupFile } = await getGroupFile(transaction, id);
     assertIsOwnRecord(id, groupFile, { uploadedBy: context.actor.id, groupId });
-    const isReplay = storedFileId !== upload.id;
+    const isReplay = fileId !== upload.id;
     if (isReplay) await deleteFiles(transaction, [upload.id]);
     return groupFile;
   });
 }
 
-export async function downloadGroupFile(
+export async function openGroupFile(
   context: MemberContext,
   groupFileId: string,
 ): Promise<Download> {
-  const { groupId, storedFileId } = await getGroupFile(context, groupFileId);
+  const { groupId, fileId } = await getGroupFile(context, groupFileId);
   await assertCanReadGroup(context, groupId);
-  return openDownload(context, storedFileId);
+  return openDownload(context, fileId);
 }
 
 /** Admits the uploader, the group's owner and admins. */
-export async function deleteGroupFile(context: MemberContext, groupFileId: string): Promise<void> {
+export async function removeGroupFile(context: MemberContext, groupFileId: string): Promise<void> {
   const { actor } = context;
-  const { groupId, storedFileId, uploadedBy } = await getGroupFile(context, groupFileId);
+  const { groupId, fileId, uploadedBy } = await getGroupFile(context, groupFileId);
   const { canManage } = await assertCanReadGroup(context, groupId);
   if (!canManage && uploadedBy !== actor.id) {
     throw new AppError('forbidden', `member ${actor.id} did not upload group file ${groupFileId}`);
   }
   // The foreign key cascades to the group_files row.
-  await runInTransaction(context, transaction => deleteFiles(transaction, [storedFileId]));
+  await runInTransaction(context, transaction => deleteFiles(transaction, [fileId]));
 }

@@ -119,7 +119,7 @@ export async function insertInvitation(
 }
 
 /** Returns false when the member had no invitation. */
-export async function deleteInvitationRow(
+export async function deleteInvitation(
   { database, institutionId }: InstitutionContext,
   groupId: string,
   memberId: string,

@@ -19,10 +19,10 @@ import { createMemberRouter } from '../../http/router';
 import { selectOwnInvitations } from './repository';
 import {
   acceptInvitation,
-  deleteInvitation,
   inviteMember,
   listGroupMembers,
   removeGroupMember,
+  removeInvitation,
 } from './service';
 
 const memberParamsSchema = idParamsSchema.extend({ memberId: idSchema });
@@ -106,7 +106,7 @@ groupMemberRouter.openapi(
   }),
   async c => {
     const { id, memberId } = c.req.valid('param');
-    await deleteInvitation(c.var.context, id, memberId);
+    await removeInvitation(c.var.context, id, memberId);
     return c.body(null, 204);
   },
 );

@@ -14,7 +14,7 @@ import { getGroup } from '../groups/service';
 import { attachPhotoUrl } from '../members/summary';
 import { notifyMembers } from '../notifications/service';
 import {
-  deleteInvitationRow,
+  deleteInvitation,
   deleteMembership,
   findMembership,
   insertInvitation,
@@ -99,14 +99,14 @@ export function inviteMember(
 export function acceptInvitation(context: MemberContext, groupId: string): Promise<GroupDetail> {
   return runInTransaction(context, async transaction => {
     await lockGroup(transaction, groupId);
-    const wasInvited = await deleteInvitationRow(transaction, groupId, context.actor.id);
+    const wasInvited = await deleteInvitation(transaction, groupId, context.actor.id);
     if (wasInvited) await insertMembership(transaction, groupId, context.actor.id);
     return getGroup(transaction, groupId);
   });
 }
 
 /** The invitee declines an invitation; the owner and admins withdraw one. */
-export async function deleteInvitation(
+export async function removeInvitation(
   context: MemberContext,
   groupId: string,
   memberId: string,
@@ -116,5 +116,5 @@ export async function deleteInvitation(
   } else {
     await assertCanManageGroup(context, groupId);
   }
-  await deleteInvitationRow(context, groupId, memberId);
+  await deleteInvitation(context, groupId, memberId);
 }

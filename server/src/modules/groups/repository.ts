@@ -109,7 +109,7 @@ export async function updateGroup(
   );
 }
 
-export async function deleteGroupRow(
+export async function deleteGroup(
   { database, institutionId }: InstitutionContext,
   groupId: string,
 ): Promise<void> {

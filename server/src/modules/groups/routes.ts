@@ -15,7 +15,7 @@ import {
   describeOkResponse,
 } from '../../http/openapi';
 import { createMemberRouter } from '../../http/router';
-import { createGroup, deleteGroup, editGroup, getGroup, listGroups } from './service';
+import { createGroup, editGroup, getGroup, listGroups, removeGroup } from './service';
 
 export const groupRouter = createMemberRouter();
 
@@ -73,7 +73,7 @@ groupRouter.openapi(
     responses: describeEmptyResponse(),
   }),
   async c => {
-    await deleteGroup(c.var.context, c.req.valid('param').id);
+    await removeGroup(c.var.context, c.req.valid('param').id);
     return c.body(null, 204);
   },
 );

@@ -12,12 +12,12 @@ import { createFieldError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
 import { assertIsOwnRecord } from '../clientIds';
 import { deleteFiles } from '../files/service';
-import { selectStoredFileIds } from '../groupFiles/repository';
+import { selectFileIdsOfGroup } from '../groupFiles/repository';
 import { findMembership } from '../groupMembers/repository';
 import { attachPhotoUrl } from '../members/summary';
 import { assertCanManageGroup, assertCanReadGroup } from './access';
 import {
-  deleteGroupRow,
+  deleteGroup,
   findGroup,
   findGroupRelation,
   insertGroup,
@@ -84,11 +84,11 @@ export function editGroup(
   });
 }
 
-export function deleteGroup(context: MemberContext, groupId: string): Promise<void> {
+export function removeGroup(context: MemberContext, groupId: string): Promise<void> {
   return runInTransaction(context, async transaction => {
     await lockGroup(transaction, groupId);
     await assertCanManageGroup(transaction, groupId);
-    await deleteFiles(transaction, await selectStoredFileIds(transaction, groupId));
-    await deleteGroupRow(transaction, groupId);
+    await deleteFiles(transaction, await selectFileIdsOfGroup(transaction, groupId));
+    await deleteGroup(transaction, groupId);
   });
 }
