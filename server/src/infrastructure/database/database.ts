@@ -1,11 +1,16 @@
+import { MINUTE_MS } from '@sivitas/contract';
 import type { Pool, PoolClient, QueryConfig, QueryResult, QueryResultRow } from 'pg';
-import { createUnavailableError, translateDatabaseError } from './errors';
+import { createUnavailableError, isConnectionFailure, translateDatabaseError } from './errors';
+
+const EXTENDED_TIMEOUT_MS = 15 * MINUTE_MS;
 
 type CommitCallback = () => Promise<void>;
 
 interface OpenTransaction {
   client: PoolClient;
   commitCallbacks: CommitCallback[];
+  /** Replaces the pool's `query_timeout`. */
+  queryTimeoutMs?: number;
 }
 
 const statementNameByText = new Map<string, string>();
@@ -14,6 +19,18 @@ function getStatementName(text: string): string {
   const name = statementNameByText.get(text) ?? `statement_${statementNameByText.size}`;
   statementNameByText.set(text, name);
   return name;
+}
+
+/** Destroys a connection that cannot roll back, which also ends its transaction. */
+async function rollBackAndRelease(client: PoolClient, error: unknown): Promise<void> {
+  if (isConnectionFailure(error)) {
+    client.release(true);
+    return;
+  }
+  await client.query('ROLLBACK').then(
+    () => client.release(),
+    () => client.release(true),
+  );
 }
 
 /**
@@ -72,11 +89,7 @@ export class Database {
       result = await work(database);
       await database.queryUnprepared('COMMIT');
     } catch (error) {
-      // Passing an error to release() destroys a connection that could not roll back.
-      await client.query('ROLLBACK').then(
-        () => client.release(),
-        (rollbackError: Error) => client.release(rollbackError),
-      );
+      await rollBackAndRelease(client, error);
       throw error;
     }
     client.release();
@@ -90,11 +103,23 @@ export class Database {
     this.transaction.commitCallbacks.push(callback);
   }
 
+  /** Lets the rest of the current transaction run long statements, and pause between them. */
+  async extendTimeouts(): Promise<void> {
+    if (!this.transaction) throw new Error('extendTimeouts requires an open transaction');
+    await this.execute(
+      `SELECT set_config('statement_timeout', $1, true),
+         set_config('idle_in_transaction_session_timeout', $1, true)`,
+      [EXTENDED_TIMEOUT_MS],
+    );
+    this.transaction.queryTimeoutMs = EXTENDED_TIMEOUT_MS;
+  }
+
   private async sendQuery<Row extends QueryResultRow>(
     query: QueryConfig,
   ): Promise<QueryResult<Row>> {
+    const config = { ...query, query_timeout: this.transaction?.queryTimeoutMs };
     try {
-      return await (this.transaction?.client ?? this.pool).query<Row>(query);
+      return await (this.transaction?.client ?? this.pool).query<Row>(config);
     } catch (error) {
       throw translateDatabaseError(error);
     }

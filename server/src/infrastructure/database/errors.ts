@@ -4,7 +4,8 @@ import { AppError, createFieldError } from '../../errors';
 const UNIQUE_VIOLATION = '23505';
 const FOREIGN_KEY_VIOLATION = '23503';
 // SQLSTATE classes: connection, transaction rollback, resources, operator intervention.
-const TRANSIENT_STATE_PATTERN = /^(08|40|53|57)/;
+// 25006 is a read-only server during a failover, and 25P03 the idle transaction timeout.
+const TRANSIENT_STATE_PATTERN = /^(08|40|53|57|25006|25P03)/;
 
 /** Turns the constraint `members_member_number_unique` into `memberNumber`. */
 function getConstraintField({ constraint = '', table }: pg.DatabaseError): string {
@@ -14,6 +15,12 @@ function getConstraintField({ constraint = '', table }: pg.DatabaseError): strin
 
 export function createUnavailableError(cause: unknown): AppError {
   return new AppError('unavailable', 'the database is unavailable', {}, { cause });
+}
+
+/** Whether `error`, from `translateDatabaseError`, means that PostgreSQL did not answer. */
+export function isConnectionFailure(error: unknown): boolean {
+  const isUnavailable = error instanceof AppError && error.code === 'unavailable';
+  return isUnavailable && !(error.cause instanceof pg.DatabaseError);
 }
 
 export function translateDatabaseError(error: unknown): Error {

@@ -2,6 +2,13 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** PostgreSQL cancels a slower statement. `Database.extendTimeouts` raises this for bulk work. */
+const STATEMENT_TIMEOUT_MS = 12_000;
+/** Detects a connection that fails silently, before the app's own timeout of 15 s. */
+const QUERY_TIMEOUT_MS = 13_000;
+/** Releases the locks of a server instance that PostgreSQL can no longer reach. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 function createTypeParsers(): pg.TypeOverrides {
   const { builtins } = pg.types;
@@ -15,10 +22,16 @@ function createTypeParsers(): pg.TypeOverrides {
   return parsers;
 }
 
+/** A query parameter of `databaseUrl`, such as `statement_timeout`, overrides that option. */
 export function createPool(databaseUrl: string, logger: Pick<Logger, 'warn'>): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    query_timeout: QUERY_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     options: '-c timezone=UTC -c datestyle=ISO -c jit=off',
     types: createTypeParsers(),
   });
