@@ -38,7 +38,8 @@ async function* readLimitedBody(request: Request): AsyncGenerator<Uint8Array> {
 
 async function* readFilePart(stream: BusboyFileStream): AsyncGenerator<Uint8Array> {
   try {
-    yield* stream;
+    // Destroying the stream would report a failure of the consumer as a malformed body.
+    yield* stream.iterator({ destroyOnReturn: false });
   } catch (error) {
     throw toUploadError(error);
   }
@@ -72,7 +73,8 @@ export async function readUpload<Consumed>(
     }
     fields.fileName ??= fileName;
     filePart = { stream, result: consumeFile(readFilePart(stream)) };
-    filePart.result.catch((error: Error) => parser.destroy(error));
+    // A phone reads the response only after it has sent the whole body, so discard the rest.
+    filePart.result.catch(() => stream.resume());
   });
 
   try {
