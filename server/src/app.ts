@@ -3,7 +3,7 @@ import packageJson from '../package.json' with { type: 'json' };
 import type { Dependencies } from './context';
 import { AppError } from './errors';
 import { requireSession } from './http/authentication';
-import { limitJsonBody } from './http/bodyLimit';
+import { limitBodySize } from './http/bodyLimit';
 import { respondWithError } from './http/errorResponse';
 import { trackRequests } from './http/requestTracking';
 import type { MemberEnvironment } from './http/router';
@@ -19,7 +19,7 @@ export function createApp(dependencies: Dependencies): OpenAPIHono<MemberEnviron
   });
   app.onError(respondWithError);
   app.notFound(c => respondWithError(new AppError('not_found', 'no route has this path'), c));
-  app.use(trackRequests(dependencies), limitJsonBody);
+  app.use(trackRequests(dependencies), limitBodySize(memberRouters));
 
   app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
     type: 'http',

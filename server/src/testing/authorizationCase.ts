@@ -23,7 +23,7 @@ export async function createAuthorizationFixture(campus: Campus) {
 }
 export type AuthorizationFixture = Awaited<ReturnType<typeof createAuthorizationFixture>>;
 
-interface ArrangedRequest {
+export interface ArrangedRequest {
   /** Values for the `{name}` segments of the route. */
   params?: Record<string, string>;
   query?: Record<string, string>;
