@@ -31,7 +31,10 @@ export const emailDeliveryJob: Job = {
   async run(dependencies, _data, jobSignal) {
     const { clock, database, jobQueue } = dependencies;
     await deleteNoticesBefore(database, new Date(clock.getTime().getTime() - NOTICE_LIFETIME_MS));
-    await expandMailings(database, clock.getTime());
+    await database.runInTransaction(async transaction => {
+      await transaction.extendTimeouts();
+      await expandMailings(transaction, clock.getTime());
+    });
 
     const signal = AbortSignal.any([jobSignal, AbortSignal.timeout(MAX_RUN_DURATION_MS)]);
     const messageCounts = await Promise.all(

@@ -54,6 +54,7 @@ export async function runImport(
 
   try {
     await runInTransaction(context, async transaction => {
+      await transaction.database.extendTimeouts();
       await lockMemberChanges(transaction);
       await lockAllSections(transaction);
       await importerByKind[kind]({ ...run, context: transaction });
