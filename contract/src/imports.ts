@@ -165,6 +165,18 @@ export const importJobSchema = z.object({
 export type ImportJob = z.infer<typeof importJobSchema>;
 export type ImportProgress = Pick<ImportJob, 'processedRowCount' | 'totalRowCount'>;
 
+export const termGradeHeaders = {
+  memberNumber: 'NIM',
+  fullName: 'Nama Mahasiswa',
+  courseCode: 'Kode MK',
+  courseTitle: 'Mata Kuliah',
+  termName: 'Semester',
+  sectionName: 'Kelas',
+  letterGrade: 'Nilai Huruf',
+  gradePoints: 'Nilai Indeks',
+  finalScore: 'Nilai Angka',
+};
+
 export const termGradeSummarySchema = z.object({
   sectionCount: z.int(),
   publishedSectionCount: z.int(),

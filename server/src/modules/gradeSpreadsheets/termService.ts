@@ -1,4 +1,9 @@
-import { getLetterGrade, gradeScale, type TermGradeSummary } from '@sivitas/contract';
+import {
+  getLetterGrade,
+  gradeScale,
+  termGradeHeaders,
+  type TermGradeSummary,
+} from '@sivitas/contract';
 import { assertIsAdmin, type MemberContext } from '../../context';
 import type { Download } from '../../http/downloads';
 import { streamWorkbookDownload } from '../../infrastructure/spreadsheets/streamWorkbook';
@@ -38,19 +43,23 @@ export async function exportTermGrades(context: MemberContext, termId: string): 
   const term = await getTerm(context, termId);
   const sectionIds = await selectPublishedSectionIds(context, termId);
   const columns: WorkbookColumn<FinalGradeRow>[] = [
-    { header: 'NIM', width: 22, getValue: row => row.memberNumber },
-    { header: 'Nama Mahasiswa', width: 32, getValue: row => row.fullName },
-    { header: 'Kode MK', width: 12, getValue: row => row.courseCode },
-    { header: 'Mata Kuliah', width: 36, getValue: row => row.courseTitle },
-    { header: 'Semester', width: 20, getValue: () => term.name },
-    { header: 'Kelas', width: 8, getValue: row => row.sectionName },
-    { header: 'Nilai Huruf', width: 12, getValue: row => getLetterGrade(row.finalScore) },
+    { header: termGradeHeaders.memberNumber, width: 22, getValue: row => row.memberNumber },
+    { header: termGradeHeaders.fullName, width: 32, getValue: row => row.fullName },
+    { header: termGradeHeaders.courseCode, width: 12, getValue: row => row.courseCode },
+    { header: termGradeHeaders.courseTitle, width: 36, getValue: row => row.courseTitle },
+    { header: termGradeHeaders.termName, width: 20, getValue: () => term.name },
+    { header: termGradeHeaders.sectionName, width: 8, getValue: row => row.sectionName },
     {
-      header: 'Nilai Indeks',
+      header: termGradeHeaders.letterGrade,
+      width: 12,
+      getValue: row => getLetterGrade(row.finalScore),
+    },
+    {
+      header: termGradeHeaders.gradePoints,
       width: 12,
       getValue: row => gradeScale[getLetterGrade(row.finalScore)].gradePoints,
     },
-    { header: 'Nilai Angka', width: 12, getValue: row => row.finalScore },
+    { header: termGradeHeaders.finalScore, width: 12, getValue: row => row.finalScore },
   ];
   return streamWorkbookDownload(
     `Nilai ${term.name}`,

@@ -1,5 +1,266 @@
-const en = {};
+import { englishImportIssueMessages } from '@sivitas/contract';
 
-const id: typeof en = {};
+const en = {
+  title: 'Import',
+  kindHeading: 'What is in your file?',
+  kinds: {
+    members: {
+      title: 'Members',
+      description: 'Students, lecturers and admins',
+      hint: 'One row per person. A known number updates that member, and a blank cell erases nothing.',
+    },
+    courses: {
+      title: 'Courses',
+      description: 'Codes, titles and credits',
+      hint: 'One row per course. A known code updates that course, and a blank cell erases nothing.',
+    },
+    sections: {
+      title: 'Sections',
+      description: 'After members and courses',
+      hint: 'One row per weekly meeting. List all of a section’s meetings, because they replace its schedule.',
+    },
+    enrollments: {
+      title: 'Enrollments',
+      description: 'After sections',
+      hint: 'One row per student and section. Students who are not in the file stay enrolled.',
+    },
+  },
+  columnsHeading: 'Columns',
+  downloadTemplate: 'Download template',
+  templateFileName: '{{kind}} template',
+  fileLimits:
+    'XLSX or CSV, up to 20 MB and 200,000 rows. You see a preview before anything is saved.',
+  chooseFile: 'Choose file',
+  chooseCorrectedFile: 'Choose corrected file',
+  reviewTitle: {
+    members: 'Import members',
+    courses: 'Import courses',
+    sections: 'Import sections',
+    enrollments: 'Import enrollments',
+  },
+  apply: 'Import now',
+  finish: 'Done',
+  progress: {
+    checking: 'Checking your file',
+    checkingHint: 'Nothing is saved until you confirm the preview.',
+    saving: 'Importing',
+    savingHint: 'The import continues if you leave this screen.',
+    reading: 'Reading the file…',
+    rows: '{{processed}} of {{total}} rows',
+  },
+  failedTitle: 'The import stopped',
+  failedMessage: 'The server could not finish, and nothing was saved.',
+  outcomes: {
+    ready: { title: 'Ready to import', message: 'Review the changes. Nothing is saved yet.' },
+    refused: {
+      title: 'Nothing was imported',
+      message: 'Correct the errors below, then choose the file again.',
+    },
+    upToDate: { title: 'No changes', message: 'This file has nothing new to save.' },
+    applied: { title: 'Import complete', message: 'All changes are saved.' },
+  },
+  groups: { errors: 'Errors', creations: 'New', updates: 'Changed', skips: 'Skipped' },
+  unchanged: 'Unchanged',
+  ignoredColumns: 'Ignored columns: {{names}}',
+  ignoredSheets: 'Only one sheet is read. Ignored sheets: {{names}}',
+  truncated: 'Showing the first {{shown}} of {{total}}.',
+  row: 'Row {{row}}',
+  wholeFile: 'File',
+  values: { blank: 'Blank', yes: 'Yes', no: 'No' },
+  change: '{{column}}: from {{from}} to {{to}}',
+  allowConflicts: 'Allow schedule conflicts',
+  conflictsAllowed:
+    'Schedule conflicts are allowed, so some students will have two classes at once.',
+  gradesFileName: 'Grades {{name}}',
+  gradebook: {
+    downloadTitle: 'Download the gradebook',
+    downloadMessage: 'An Excel file with every student and the scores so far.',
+    download: 'Download XLSX',
+    fillTitle: 'Fill it in on your laptop',
+    fillMessage: 'Enter 0 to 100, and keep the NIM column. A blank cell leaves the score as it is.',
+    importTitle: 'Import it here',
+    importMessage: 'You see each old and new score before saving.',
+    publishedNotice: 'These grades are published, so students see each change at once.',
+    unsavedNotice:
+      'Scores that you typed on this phone are not saved yet, so the file will not have them.',
+    reviewTitle: 'Import scores',
+    save: 'Save scores',
+    changedStudents: 'Students with changes',
+    unchangedStudents: 'Students unchanged',
+  },
+  gradeExport: {
+    gradeCount_one: 'published grade',
+    gradeCount_other: 'published grades',
+    publishedSections: 'Sections published: {{published}} of {{total}}',
+    partialNotice: 'Sections whose grades are not published yet are left out.',
+    reportingHint:
+      'One row per student and section. Check it against the format that your national report requires.',
+    download: 'Download XLSX',
+    emptyTitle: 'No published grades yet',
+    emptyMessage: 'Grades can be exported once lecturers publish them. Choose another term above.',
+  },
+  issues: englishImportIssueMessages,
+};
+
+const id: typeof en = {
+  title: 'Impor',
+  kindHeading: 'Apa isi berkas Anda?',
+  kinds: {
+    members: {
+      title: 'Anggota',
+      description: 'Mahasiswa, dosen, dan admin',
+      hint: 'Satu baris per orang. Nomor yang sudah terdaftar akan diperbarui, dan sel kosong tidak menghapus data.',
+    },
+    courses: {
+      title: 'Mata kuliah',
+      description: 'Kode, nama, dan SKS',
+      hint: 'Satu baris per mata kuliah. Kode yang sudah ada akan diperbarui, dan sel kosong tidak menghapus data.',
+    },
+    sections: {
+      title: 'Kelas',
+      description: 'Setelah anggota dan mata kuliah',
+      hint: 'Satu baris per pertemuan mingguan. Cantumkan semua pertemuan kelas, karena jadwal lamanya akan diganti.',
+    },
+    enrollments: {
+      title: 'Peserta kelas',
+      description: 'Setelah kelas',
+      hint: 'Satu baris per mahasiswa dan kelas. Mahasiswa yang tidak ada di berkas tetap terdaftar.',
+    },
+  },
+  columnsHeading: 'Kolom',
+  downloadTemplate: 'Unduh templat',
+  templateFileName: 'Templat {{kind}}',
+  fileLimits:
+    'XLSX atau CSV, maksimal 20 MB dan 200.000 baris. Pratinjau tampil sebelum data disimpan.',
+  chooseFile: 'Pilih berkas',
+  chooseCorrectedFile: 'Pilih berkas perbaikan',
+  reviewTitle: {
+    members: 'Impor anggota',
+    courses: 'Impor mata kuliah',
+    sections: 'Impor kelas',
+    enrollments: 'Impor peserta kelas',
+  },
+  apply: 'Impor sekarang',
+  finish: 'Selesai',
+  progress: {
+    checking: 'Memeriksa berkas',
+    checkingHint: 'Data baru disimpan setelah Anda menyetujui pratinjau.',
+    saving: 'Mengimpor',
+    savingHint: 'Impor tetap berjalan jika Anda meninggalkan layar ini.',
+    reading: 'Membaca berkas…',
+    rows: '{{processed}} dari {{total}} baris',
+  },
+  failedTitle: 'Impor terhenti',
+  failedMessage: 'Server tidak dapat menyelesaikannya, dan tidak ada data yang disimpan.',
+  outcomes: {
+    ready: { title: 'Siap diimpor', message: 'Periksa perubahannya. Belum ada yang disimpan.' },
+    refused: {
+      title: 'Tidak ada yang diimpor',
+      message: 'Perbaiki kesalahan di bawah, lalu pilih berkasnya lagi.',
+    },
+    upToDate: {
+      title: 'Tidak ada perubahan',
+      message: 'Berkas ini tidak memuat data baru untuk disimpan.',
+    },
+    applied: { title: 'Impor selesai', message: 'Semua perubahan telah disimpan.' },
+  },
+  groups: { errors: 'Kesalahan', creations: 'Baru', updates: 'Berubah', skips: 'Dilewati' },
+  unchanged: 'Tetap',
+  ignoredColumns: 'Kolom yang diabaikan: {{names}}',
+  ignoredSheets: 'Hanya satu lembar yang dibaca. Lembar yang diabaikan: {{names}}',
+  truncated: 'Menampilkan {{shown}} pertama dari {{total}}.',
+  row: 'Baris {{row}}',
+  wholeFile: 'Berkas',
+  values: { blank: 'Kosong', yes: 'Ya', no: 'Tidak' },
+  change: '{{column}}: dari {{from}} menjadi {{to}}',
+  allowConflicts: 'Izinkan jadwal bentrok',
+  conflictsAllowed:
+    'Jadwal bentrok diizinkan, sehingga sebagian mahasiswa memiliki dua kelas sekaligus.',
+  gradesFileName: 'Nilai {{name}}',
+  gradebook: {
+    downloadTitle: 'Unduh daftar nilai',
+    downloadMessage: 'Berkas Excel berisi semua mahasiswa dan nilainya sejauh ini.',
+    download: 'Unduh XLSX',
+    fillTitle: 'Isi di laptop Anda',
+    fillMessage: 'Isi 0 sampai 100, dan jangan ubah kolom NIM. Sel kosong tidak mengubah nilai.',
+    importTitle: 'Impor di sini',
+    importMessage: 'Nilai lama dan baru ditampilkan sebelum disimpan.',
+    publishedNotice:
+      'Nilai sudah diterbitkan, sehingga setiap perubahan langsung terlihat oleh mahasiswa.',
+    unsavedNotice:
+      'Nilai yang Anda ketik di ponsel ini belum disimpan, sehingga tidak ikut dalam berkas.',
+    reviewTitle: 'Impor nilai',
+    save: 'Simpan nilai',
+    changedStudents: 'Mahasiswa, nilai berubah',
+    unchangedStudents: 'Mahasiswa, nilai tetap',
+  },
+  gradeExport: {
+    gradeCount_one: 'nilai diterbitkan',
+    gradeCount_other: 'nilai diterbitkan',
+    publishedSections: 'Kelas dengan nilai terbit: {{published}} dari {{total}}',
+    partialNotice: 'Kelas yang nilainya belum diterbitkan tidak disertakan.',
+    reportingHint:
+      'Satu baris per mahasiswa dan kelas. Cocokkan dengan format yang diminta pelaporan nasional.',
+    download: 'Unduh XLSX',
+    emptyTitle: 'Belum ada nilai terbit',
+    emptyMessage: 'Nilai dapat diekspor setelah diterbitkan dosen. Pilih semester lain di atas.',
+  },
+  issues: {
+    required: 'Sel ini wajib diisi.',
+    invalid: '“{{value}}” tidak valid untuk kolom ini.',
+    invalid_email: '“{{value}}” bukan alamat email.',
+    too_long: 'Gunakan paling banyak {{limit}} karakter.',
+    too_small: '{{value}} terlalu kecil. Isi minimal {{limit}}.',
+    too_large: '{{value}} terlalu besar. Isi maksimal {{limit}}.',
+    not_a_number: '“{{value}}” bukan angka.',
+    not_an_integer: 'Tulis “{{value}}” sebagai bilangan bulat, tanpa titik atau koma.',
+    too_many_decimals: 'Bulatkan {{value}} menjadi dua angka desimal.',
+    end_before_start: 'Jam selesai harus setelah jam mulai.',
+    overlapping: 'Pertemuan ini bentrok dengan pertemuan lain di kelas yang sama.',
+    inactive_member: 'Akun {{name}} nonaktif.',
+    not_a_lecturer: '{{name}} adalah mahasiswa dan tidak dapat mengajar.',
+    not_a_student: '{{name}} bukan mahasiswa.',
+    not_enrolled: 'Tidak ada peserta kelas ini dengan NIM {{value}}.',
+    not_utf8:
+      'Berkas ini bukan XLSX atau teks UTF-8. Di Excel, pilih Simpan Sebagai, lalu “CSV UTF-8” atau “Excel Workbook (.xlsx)”.',
+    unreadable_workbook:
+      'Berkas Excel ini tidak terbaca. Buka, lalu simpan lagi sebagai “Excel Workbook (.xlsx)”.',
+    unclosed_quote: 'Ada tanda kutip (") yang tidak ditutup. Tutup atau hapus tanda itu.',
+    workbook_too_large:
+      'Isi berkas ini terlalu besar. Hapus kolom yang tidak diperlukan, atau pecah berkasnya.',
+    too_many_rows: 'Berkas ini memuat lebih dari {{limit}} baris. Pecah menjadi beberapa berkas.',
+    no_rows: 'Berkas ini tidak memuat baris untuk diimpor.',
+    missing_column: 'Kolom ini tidak ditemukan. Tambahkan di baris judul kolom.',
+    duplicate_column: 'Ada dua kolom dengan judul ini. Hapus atau ganti nama salah satunya.',
+    extra_cells:
+      'Sel di baris ini lebih banyak daripada judul kolom. Apit dengan tanda kutip teks yang memuat tanda pemisah, misalnya nama bergelar.',
+    damaged_number:
+      'Excel merusak nomor ini menjadi {{value}}, sehingga digit terakhirnya hilang. Ubah format kolom menjadi Teks, lalu ketik ulang nomornya.',
+    invalid_role: '“{{value}}” bukan peran. Gunakan Mahasiswa, Dosen, atau Admin.',
+    invalid_boolean: '“{{value}}” tidak dikenali. Gunakan Ya atau Tidak.',
+    invalid_weekday: '“{{value}}” bukan nama hari. Tulis satu hari per baris, misalnya Senin.',
+    invalid_time: '“{{value}}” bukan jam. Tulis seperti 07.30 atau 7:30.',
+    repeated_value: '{{value}} sama dengan baris {{otherRow}}. Perbaiki atau hapus data gandanya.',
+    conflicting_value: '{{value}} berbeda dari baris {{otherRow}} untuk kelas yang sama.',
+    email_taken: '{{value}} sudah dipakai {{name}}.',
+    unknown_member:
+      'Tidak ada anggota bernomor {{value}}. Periksa lagi, atau impor anggota dahulu.',
+    unknown_course:
+      'Tidak ada mata kuliah berkode {{value}}. Periksa lagi, atau impor mata kuliah dahulu.',
+    unknown_section: '{{name}} tidak ada di semester ini. Periksa lagi, atau impor kelas dahulu.',
+    unknown_term:
+      'Tidak ada semester bernama “{{value}}”. Tulis nama lengkap semester, atau hapus kolom ini.',
+    no_term: 'Belum ada semester. Buat semester dahulu.',
+    too_many_meetings: 'Satu kelas memiliki paling banyak {{limit}} pertemuan.',
+    active_admin_required: 'Admin aktif terakhir tidak dapat dinonaktifkan.',
+    capacity_below_minimum: 'Kelas ini sudah berisi {{limit}} peserta. Isi minimal {{limit}}.',
+    section_full: 'Kelas {{name}} sudah penuh. Kuotanya {{limit}}.',
+    schedule_conflict: 'Jadwal mahasiswa akan bentrok dengan {{name}}.',
+    role_change: 'Peran dan izin {{name}} tidak diubah. Ubah melalui menu Anggota.',
+    reactivation: '{{name}} tetap nonaktif. Aktifkan kembali melalui menu Anggota.',
+    re_enrollment:
+      '{{name}} pernah dikeluarkan dari kelas ini. Daftarkan lagi melalui menu Peserta kelas.',
+  },
+};
 
 export const imports = { en, id };
