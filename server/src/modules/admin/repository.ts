@@ -1,5 +1,6 @@
 import type { AdminOverview } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
+import { TERM_COLUMNS } from '../terms/repository';
 
 /** Sums each section's enrollment_count, so the cost does not grow with the enrollments. */
 export function selectAdminOverview({
@@ -8,8 +9,7 @@ export function selectAdminOverview({
 }: InstitutionContext): Promise<AdminOverview> {
   return database.queryOneRow(
     `WITH active_term AS (
-       SELECT id, name, start_date AS "startDate", end_date AS "endDate", is_active AS "isActive"
-       FROM terms WHERE institution_id = $1 AND is_active
+       SELECT ${TERM_COLUMNS} FROM terms WHERE institution_id = $1 AND is_active
      )
      SELECT (SELECT to_json(active_term) FROM active_term) AS "activeTerm",
        (SELECT count(*) FROM members WHERE institution_id = $1 AND active) AS "activeMemberCount",

@@ -1,10 +1,11 @@
-import { toCampusTime, type MemberInput } from '@sivitas/contract';
+import { isTermArchived, toCampusTime, type MemberInput } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { AppError, requireFound } from '../../errors';
 import { releaseFutureSeats } from '../activities/seats';
 import { recordAudit, type AuditedChange } from '../audit/recording';
 import { deleteMemberSessions } from '../auth/sessionRepository';
 import { selectInstitution } from '../institutions/repository';
+import { selectAllTerms } from '../terms/repository';
 import {
   insertMembers,
   selectActiveAdminIds,
@@ -64,7 +65,9 @@ async function listRoleRefusals(
 
   const { timezone } = await selectInstitution(transaction.database, transaction.institutionId);
   const today = toCampusTime(transaction.now, timezone).date;
-  const refusedIds = await selectMemberIdsWithSections(transaction, changedIds, today);
+  const terms = await selectAllTerms(transaction);
+  const termIds = terms.filter(term => !isTermArchived(term, today)).map(term => term.id);
+  const refusedIds = await selectMemberIdsWithSections(transaction, changedIds, termIds);
   return refusedIds.map(memberId => ({
     memberId,
     code: 'role_in_use',

@@ -93,26 +93,23 @@ export async function selectActiveAdminIds({
   return rows.map(row => row.id);
 }
 
-/** Returns those of `memberIds` that teach, or are enrolled in, a section that is not archived. */
+/** Returns those of `memberIds` that teach, or are enrolled in, a section of any of `termIds`. */
 export async function selectMemberIdsWithSections(
   { database, institutionId }: InstitutionContext,
   memberIds: string[],
-  today: string,
+  termIds: string[],
 ): Promise<string[]> {
   const rows = await database.queryRows<{ id: string }>(
-    `WITH current_sections AS NOT MATERIALIZED (
-       SELECT section.id, section.lecturer_id
-       FROM sections section
-       JOIN terms term ON term.institution_id = $1 AND term.id = section.term_id
-       WHERE section.institution_id = $1 AND (term.is_active OR term.end_date >= $3)
-     )
-     SELECT member.id FROM unnest($2::uuid[]) AS member (id)
-     WHERE EXISTS (SELECT FROM current_sections WHERE lecturer_id = member.id)
-       OR EXISTS (
-         SELECT FROM enrollments JOIN current_sections ON current_sections.id = section_id
-         WHERE institution_id = $1 AND student_id = member.id AND status = 'active'
-       )`,
-    [institutionId, memberIds, today],
+    `SELECT member.id FROM unnest($2::uuid[]) AS member (id)
+     WHERE EXISTS (
+       SELECT FROM sections
+       WHERE institution_id = $1 AND lecturer_id = member.id AND term_id = ANY ($3)
+     ) OR EXISTS (
+       SELECT FROM enrollments
+       WHERE institution_id = $1 AND student_id = member.id AND term_id = ANY ($3)
+         AND status = 'active'
+     )`,
+    [institutionId, memberIds, termIds],
   );
   return rows.map(row => row.id);
 }

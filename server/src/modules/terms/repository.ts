@@ -10,7 +10,7 @@ import { z } from 'zod';
 import type { InstitutionContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
 
-const TERM_COLUMNS = `id, name, start_date AS "startDate", end_date AS "endDate",
+export const TERM_COLUMNS = `id, name, start_date AS "startDate", end_date AS "endDate",
   is_active AS "isActive"`;
 
 const sortKeySchema = z.tuple([dateSchema, idSchema]);
@@ -28,6 +28,12 @@ export async function selectTerms(
     [institutionId, beforeDate, beforeId, limit + 1],
   );
   return createPage(rows, limit, term => [term.startDate, term.id]);
+}
+
+export function selectAllTerms({ database, institutionId }: InstitutionContext): Promise<Term[]> {
+  return database.queryRows(`SELECT ${TERM_COLUMNS} FROM terms WHERE institution_id = $1`, [
+    institutionId,
+  ]);
 }
 
 export function findTerm(
