@@ -18,6 +18,7 @@ import { AppError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
 import { parseInput } from '../../validation';
 import { recordAudit } from '../audit/recording';
+import { assertCapacityCovers } from '../capacity';
 import { assertIsOwnRecord } from '../clientIds';
 import { signImageUrl } from '../files/imageUrls';
 import { attachPhotoUrl } from '../members/summary';
@@ -114,13 +115,6 @@ export function createActivity(
   });
 }
 
-function assertCapacityFits({ capacity, registrationCount }: StoredActivity): void {
-  if (capacity !== null && capacity < registrationCount) {
-    const message = `capacity (${capacity}) must be >= registrationCount (${registrationCount})`;
-    throw new AppError('capacity_below_minimum', message, { minimum: registrationCount });
-  }
-}
-
 export function editActivity(
   context: MemberContext,
   activityId: string,
@@ -136,7 +130,7 @@ export function editActivity(
       ...before,
       ...parseInput(completeActivityInputSchema, { ...before, ...update }),
     };
-    assertCapacityFits(after);
+    assertCapacityCovers(after.capacity, after.registrationCount);
     await updateActivity(transaction, after);
     await auditActivity(transaction, after, before);
     await notifyOfChange(transaction, before, after);

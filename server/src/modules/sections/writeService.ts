@@ -8,6 +8,7 @@ import {
 import { assertIsAdmin, runInTransaction, type MemberContext } from '../../context';
 import { AppError, createFieldError, requireFound } from '../../errors';
 import { recordAudit, type AuditedChange } from '../audit/recording';
+import { assertCapacityCovers } from '../capacity';
 import { deleteFiles } from '../files/service';
 import { lockMember } from '../members/repository';
 import { getSection } from './readService';
@@ -41,15 +42,6 @@ async function assertCanTeach(transaction: MemberContext, lecturerId: string): P
       `member ${lecturerId} must be an active lecturer or admin`,
     );
   }
-}
-
-function assertCapacityCoversEnrollments({ capacity, enrollmentCount }: SectionDetail): void {
-  if (capacity >= enrollmentCount) return;
-  throw new AppError(
-    'capacity_below_minimum',
-    `capacity (${capacity}) must be >= enrollmentCount (${enrollmentCount})`,
-    { fields: { capacity: { reason: 'too_small', limit: enrollmentCount } } },
-  );
 }
 
 async function assertNoNewConflict(
@@ -91,7 +83,7 @@ export function editSection(
   return runInTransaction(context, async transaction => {
     const before = await getLockedSection(transaction, sectionId);
     const edited = { ...before, ...update };
-    assertCapacityCoversEnrollments(edited);
+    assertCapacityCovers(edited.capacity, edited.enrollmentCount);
     if (edited.lecturerId !== before.lecturerId) {
       await assertCanTeach(transaction, edited.lecturerId);
     }
