@@ -9,14 +9,14 @@ import {
 import { insertMember } from '../../testing/factories';
 import { createTestServer } from '../../testing/testServer';
 
-async function createOrganizerSession() {
+async function createOrganizerFixture() {
   const { campus } = await createTestServer();
   return insertMember(campus, { canOrganize: true });
 }
 
 describe('POST /activities', () => {
   it('creates a draft event for a member with canOrganize', async () => {
-    const organizer = await createOrganizerSession();
+    const organizer = await createOrganizerFixture();
 
     const response = await organizer.api.post('/activities', activityInput);
 
@@ -27,7 +27,7 @@ describe('POST /activities', () => {
   });
 
   it('returns the first result when id is replayed', async () => {
-    const organizer = await createOrganizerSession();
+    const organizer = await createOrganizerFixture();
     const input = { ...activityInput, id: randomUUID() };
     const first = await organizer.api.post('/activities', input);
 
@@ -37,7 +37,7 @@ describe('POST /activities', () => {
   });
 
   it("refuses the id of another organizer's draft", async () => {
-    const organizer = await createOrganizerSession();
+    const organizer = await createOrganizerFixture();
     const { activity } = await insertOrganizedActivity(organizer.campus, { status: 'draft' });
 
     const response = await organizer.api.post('/activities', { ...activityInput, id: activity.id });
@@ -51,7 +51,7 @@ describe('POST /activities', () => {
     ['title', ' '],
     ['endAt', activityInput.startAt],
   ])('refuses %s = %j', async (field, value) => {
-    const organizer = await createOrganizerSession();
+    const organizer = await createOrganizerFixture();
 
     const response = await organizer.api.post('/activities', { ...activityInput, [field]: value });
 

@@ -4,7 +4,7 @@ import { insertFullActivity, insertOrganizedActivity } from '../../testing/activ
 import { getTimestamp, insertActivity, insertMember } from '../../testing/factories';
 import { createTestServer } from '../../testing/testServer';
 
-async function createSessionWithActivities(rows) {
+async function createListFixture(rows) {
   const { campus } = await createTestServer();
   for (const [index, { dayOffset = index + 1, ...columns }] of rows.entries()) {
     await insertActivity(campus, { startAt: getTimestamp(campus, dayOffset * DAY_MS), ...columns });
@@ -20,7 +20,7 @@ async function listTitles(member, query, cursor = '') {
 }
 
 it.each([1, 2, 3])('lists upcoming and then past activities in pages of %i', async limit => {
-  const member = await createSessionWithActivities(
+  const member = await createListFixture(
     [-2, 2, -1, 1].map(dayOffset => ({ dayOffset, title: `Day ${dayOffset}` })),
   );
 
@@ -30,13 +30,13 @@ it.each([1, 2, 3])('lists upcoming and then past activities in pages of %i', asy
 });
 
 it("omits another member's draft", async () => {
-  const member = await createSessionWithActivities([{ status: 'draft' }]);
+  const member = await createListFixture([{ status: 'draft' }]);
 
   expect(await listTitles(member, '')).toEqual([]);
 });
 
 it('omits cancelled and past activities from the discover view', async () => {
-  const member = await createSessionWithActivities([
+  const member = await createListFixture([
     { title: 'Open' },
     { title: 'Closed', status: 'closed' },
     { title: 'Cancelled', status: 'cancelled' },
@@ -47,7 +47,7 @@ it('omits cancelled and past activities from the discover view', async () => {
 });
 
 it("lists the caller's seats and waitlist entries in the mine view", async () => {
-  const member = await createSessionWithActivities([{ title: 'Unrelated' }]);
+  const member = await createListFixture([{ title: 'Unrelated' }]);
   const open = await insertOrganizedActivity(member.campus, { title: 'Registered' });
   const full = await insertFullActivity(member.campus, { title: 'Waitlisted' });
   await member.api.post(`${open.path}/registrations`);
@@ -57,14 +57,14 @@ it("lists the caller's seats and waitlist entries in the mine view", async () =>
 });
 
 it("lists the caller's own activities in the organizing view", async () => {
-  const member = await createSessionWithActivities([{ title: 'Unrelated' }]);
+  const member = await createListFixture([{ title: 'Unrelated' }]);
   await insertActivity(member.campus, { title: 'Own', organizerId: member.id, status: 'draft' });
 
   expect(await listTitles(member, 'view=organizing')).toEqual(['Own']);
 });
 
 it.each(['category=meeting', 'query=KERJA rapat', 'query=cafe'])('filters by %s', async query => {
-  const member = await createSessionWithActivities([
+  const member = await createListFixture([
     { title: 'Seminar' },
     { title: 'Rapat Kerja', category: 'meeting', place: 'Café Kampus' },
   ]);

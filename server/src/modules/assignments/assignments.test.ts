@@ -9,7 +9,7 @@ import { createSectionServer } from '../../testing/sectionServer';
 const publishedSection = { gradesPublishedAt: '2027-03-01T00:00:00Z' };
 
 /** The assignment is due in one day. */
-async function createAssignmentServer(sectionOverrides) {
+async function createAssignmentFixture(sectionOverrides) {
   const server = await createSectionServer(sectionOverrides);
   const assignment = await insertAssignment(server.campus, { sectionId: server.section.id });
   async function listSubmissions(member = server.lecturer) {
@@ -18,8 +18,8 @@ async function createAssignmentServer(sectionOverrides) {
   return { ...server, assignment, listSubmissions };
 }
 
-async function createSubmissionServer(sectionOverrides) {
-  const server = await createAssignmentServer(sectionOverrides);
+async function createSubmissionFixture(sectionOverrides) {
+  const server = await createAssignmentFixture(sectionOverrides);
   const { body: submission } = await submitFile(server.student, server.assignment.id);
   const setScore = score => server.lecturer.api.patch(`/submissions/${submission.id}`, { score });
   return { ...server, submission, setScore };
@@ -38,7 +38,7 @@ describe('assignments', () => {
   });
 
   it('changes only the fields that PATCH sends', async () => {
-    const { lecturer, assignment } = await createAssignmentServer();
+    const { lecturer, assignment } = await createAssignmentFixture();
 
     const response = await lecturer.api.patch(`/assignments/${assignment.id}`, { title: 'Kuis' });
 
@@ -46,7 +46,7 @@ describe('assignments', () => {
   });
 
   it('deletes an assignment without submissions', async () => {
-    const { lecturer, assignment } = await createAssignmentServer();
+    const { lecturer, assignment } = await createAssignmentFixture();
 
     await lecturer.api.delete(`/assignments/${assignment.id}`);
 
@@ -54,7 +54,7 @@ describe('assignments', () => {
   });
 
   it('refuses to delete an assignment with a submission', async () => {
-    const { lecturer, assignment } = await createSubmissionServer();
+    const { lecturer, assignment } = await createSubmissionFixture();
 
     const response = await lecturer.api.delete(`/assignments/${assignment.id}`);
 
@@ -62,7 +62,7 @@ describe('assignments', () => {
   });
 
   it("leaves a dropped student out of the lecturer's progress", async () => {
-    const { campus, lecturer, section, enrollment, assignment } = await createSubmissionServer();
+    const { campus, lecturer, section, enrollment, assignment } = await createSubmissionFixture();
     await submitFile(await insertClassmate(campus, section.id), assignment.id);
     const admin = await insertMember(campus, { role: 'admin' });
     await admin.api.delete(`/enrollments/${enrollment.id}`);
@@ -75,7 +75,7 @@ describe('assignments', () => {
 
 describe('POST /assignments/:id/submissions', () => {
   it('accepts a first upload after dueAt as late', async () => {
-    const { clock, student, assignment } = await createAssignmentServer();
+    const { clock, student, assignment } = await createAssignmentFixture();
     clock.advanceTime(DAY_MS + HOUR_MS);
 
     const response = await submitFile(student, assignment.id);
@@ -85,7 +85,7 @@ describe('POST /assignments/:id/submissions', () => {
 
   it('replaces the earlier submission and its file before dueAt', async () => {
     const { student, assignment, listSubmissions, listStoredFileIds } =
-      await createSubmissionServer();
+      await createSubmissionFixture();
 
     await submitFile(student, assignment.id, { file: createPdfFile({ name: 'revisi.pdf' }) });
 
@@ -94,7 +94,7 @@ describe('POST /assignments/:id/submissions', () => {
   });
 
   it('clears the score of a replaced submission', async () => {
-    const { student, assignment, setScore, listSubmissions } = await createSubmissionServer();
+    const { student, assignment, setScore, listSubmissions } = await createSubmissionFixture();
     await setScore(80);
 
     await submitFile(student, assignment.id);
@@ -104,7 +104,7 @@ describe('POST /assignments/:id/submissions', () => {
 
   it('refuses a replacement after dueAt and keeps the earlier submission', async () => {
     const { clock, student, assignment, submission, listSubmissions } =
-      await createSubmissionServer();
+      await createSubmissionFixture();
     clock.advanceTime(DAY_MS);
 
     const response = await submitFile(student, assignment.id);
@@ -114,7 +114,7 @@ describe('POST /assignments/:id/submissions', () => {
   });
 
   it('returns the first result when id is replayed after dueAt', async () => {
-    const { clock, student, assignment, submission } = await createSubmissionServer();
+    const { clock, student, assignment, submission } = await createSubmissionFixture();
     clock.advanceTime(DAY_MS);
 
     const replay = await submitFile(student, assignment.id, { id: submission.id });
@@ -123,7 +123,7 @@ describe('POST /assignments/:id/submissions', () => {
   });
 
   it('keeps the newer file when an older id is replayed', async () => {
-    const { student, assignment, submission, listSubmissions } = await createSubmissionServer();
+    const { student, assignment, submission, listSubmissions } = await createSubmissionFixture();
     const { body: newerSubmission } = await submitFile(student, assignment.id);
 
     await submitFile(student, assignment.id, { id: submission.id });
@@ -132,7 +132,7 @@ describe('POST /assignments/:id/submissions', () => {
   });
 
   it("returns duplicate_value for the id of a classmate's submission", async () => {
-    const { campus, section, assignment, submission } = await createSubmissionServer();
+    const { campus, section, assignment, submission } = await createSubmissionFixture();
     const classmate = await insertClassmate(campus, section.id);
 
     const response = await submitFile(classmate, assignment.id, { id: submission.id });
@@ -141,7 +141,7 @@ describe('POST /assignments/:id/submissions', () => {
   });
 
   it('keeps one file after concurrent uploads by one student', async () => {
-    const { student, assignment, listStoredFileIds } = await createAssignmentServer();
+    const { student, assignment, listStoredFileIds } = await createAssignmentFixture();
 
     await Promise.all(Array.from({ length: 6 }, () => submitFile(student, assignment.id)));
 
@@ -151,7 +151,7 @@ describe('POST /assignments/:id/submissions', () => {
 
 describe('reading submissions', () => {
   it('makes late follow a moved dueAt', async () => {
-    const { campus, lecturer, assignment, listSubmissions } = await createSubmissionServer();
+    const { campus, lecturer, assignment, listSubmissions } = await createSubmissionFixture();
     const dueAt = getTimestamp(campus, -HOUR_MS);
 
     await lecturer.api.patch(`/assignments/${assignment.id}`, { dueAt });
@@ -160,13 +160,13 @@ describe('reading submissions', () => {
   });
 
   it("does not list a classmate's submission", async () => {
-    const { campus, section, listSubmissions } = await createSubmissionServer();
+    const { campus, section, listSubmissions } = await createSubmissionFixture();
 
     expect(await listSubmissions(await insertClassmate(campus, section.id))).toEqual([]);
   });
 
   it("refuses to download a classmate's file", async () => {
-    const { campus, section, submission } = await createSubmissionServer();
+    const { campus, section, submission } = await createSubmissionFixture();
     const classmate = await insertClassmate(campus, section.id);
 
     expect((await classmate.api.get(submission.fileUrl)).status).toBe(403);
@@ -191,7 +191,7 @@ describe('scores', () => {
   }
 
   it('are null in every response to a student before grades are published', async () => {
-    const server = await createSubmissionServer();
+    const server = await createSubmissionFixture();
 
     await server.setScore(85.5);
 
@@ -199,7 +199,7 @@ describe('scores', () => {
   });
 
   it('reach the student once grades are published', async () => {
-    const server = await createSubmissionServer(publishedSection);
+    const server = await createSubmissionFixture(publishedSection);
 
     await server.setScore(85.5);
 
@@ -207,7 +207,7 @@ describe('scores', () => {
   });
 
   it('are audited once grades are published', async () => {
-    const { campus, setScore } = await createSubmissionServer(publishedSection);
+    const { campus, setScore } = await createSubmissionFixture(publishedSection);
 
     await setScore(90);
 
@@ -217,7 +217,7 @@ describe('scores', () => {
 
   it('are audited when a resubmission clears a published one', async () => {
     const { campus, student, assignment, setScore } =
-      await createSubmissionServer(publishedSection);
+      await createSubmissionFixture(publishedSection);
     await setScore(90);
 
     await submitFile(student, assignment.id);
@@ -227,7 +227,7 @@ describe('scores', () => {
   });
 
   it.each([-1, 100.01, 80.123])('refuses %s', async score => {
-    const { setScore } = await createSubmissionServer();
+    const { setScore } = await createSubmissionFixture();
 
     expect((await setScore(score)).body.code).toBe('validation_failed');
   });

@@ -17,7 +17,7 @@ import {
 import { createSectionServer } from '../../testing/sectionServer';
 
 /** The session's date is 9 March 2027. */
-async function createSessionServer() {
+async function createAttendanceFixture() {
   const server = await createSectionServer();
   const session = await insertAttendanceSession(server.campus, server.section);
   const path = `/attendance/sessions/${session.id}/marks`;
@@ -33,7 +33,7 @@ async function createSessionServer() {
 
 describe('POST /attendance/sessions', () => {
   it('allows a second session on the same date', async () => {
-    const { lecturer, session } = await createSessionServer();
+    const { lecturer, session } = await createAttendanceFixture();
     const input = { id: randomUUID(), sectionId: session.sectionId, date: session.date };
 
     const response = await lecturer.api.post('/attendance/sessions', input);
@@ -51,7 +51,7 @@ describe('POST /attendance/sessions', () => {
   });
 
   it('returns the first session when id is replayed after the edit window', async () => {
-    const { clock, lecturer, session } = await createSessionServer();
+    const { clock, lecturer, session } = await createAttendanceFixture();
     clock.advanceTime(10 * DAY_MS);
 
     const replay = await lecturer.api.post('/attendance/sessions', session);
@@ -62,7 +62,7 @@ describe('POST /attendance/sessions', () => {
 
 describe('POST /attendance/sessions/:id/marks', () => {
   it("replaces a student's mark with a later one", async () => {
-    const { student, sendMarks, listStatuses } = await createSessionServer();
+    const { student, sendMarks, listStatuses } = await createAttendanceFixture();
     await sendMarks([createMarkInput(student, 'absent')]);
 
     await sendMarks([createMarkInput(student, 'late')]);
@@ -71,7 +71,7 @@ describe('POST /attendance/sessions/:id/marks', () => {
   });
 
   it('answers with the later mark when an earlier one arrives after it', async () => {
-    const { campus, student, sendMarks } = await createSessionServer();
+    const { campus, student, sendMarks } = await createAttendanceFixture();
     const earlierMark = createMarkInput(student, 'absent', getTimestamp(campus, -MINUTE_MS));
     await sendMarks([createMarkInput(student, 'late')]);
 
@@ -81,7 +81,7 @@ describe('POST /attendance/sessions/:id/marks', () => {
   });
 
   it('keeps the latest of two marks for one student in one request', async () => {
-    const { campus, student, sendMarks, listStatuses } = await createSessionServer();
+    const { campus, student, sendMarks, listStatuses } = await createAttendanceFixture();
     const earlierMark = createMarkInput(student, 'absent', getTimestamp(campus, -MINUTE_MS));
 
     await sendMarks([createMarkInput(student, 'late'), earlierMark]);
@@ -90,7 +90,7 @@ describe('POST /attendance/sessions/:id/marks', () => {
   });
 
   it("caps markedAt at the server's time, so that a fast clock cannot block a correction", async () => {
-    const { campus, student, sendMarks, listStatuses } = await createSessionServer();
+    const { campus, student, sendMarks, listStatuses } = await createAttendanceFixture();
     await sendMarks([createMarkInput(student, 'absent', getTimestamp(campus, DAY_MS))]);
 
     await sendMarks([createMarkInput(student, 'excused')]);
@@ -99,7 +99,7 @@ describe('POST /attendance/sessions/:id/marks', () => {
   });
 
   it('ignores a replayed idempotencyKey whose markedAt is in the future', async () => {
-    const { campus, student, sendMarks, listStatuses } = await createSessionServer();
+    const { campus, student, sendMarks, listStatuses } = await createAttendanceFixture();
     const futureMark = createMarkInput(student, 'absent', getTimestamp(campus, DAY_MS));
     await sendMarks([futureMark]);
     await sendMarks([createMarkInput(student, 'excused')]);
@@ -110,7 +110,7 @@ describe('POST /attendance/sessions/:id/marks', () => {
   });
 
   it('refuses a student who was never enrolled', async () => {
-    const { campus, sendMarks } = await createSessionServer();
+    const { campus, sendMarks } = await createAttendanceFixture();
 
     const response = await sendMarks([createMarkInput(await insertMember(campus), 'present')]);
 
@@ -120,7 +120,7 @@ describe('POST /attendance/sessions/:id/marks', () => {
   });
 
   it('saves the class when one of its students has since been dropped', async () => {
-    const { campus, section, student, sendMarks, listStatuses } = await createSessionServer();
+    const { campus, section, student, sendMarks, listStatuses } = await createAttendanceFixture();
     const dropped = await insertMember(campus);
     await insertEnrollment(campus, {
       sectionId: section.id,
@@ -139,7 +139,7 @@ describe('the edit window', () => {
     ['2027-03-16T23:59:00+07:00', 200],
     ['2027-03-17T00:00:00+07:00', 409],
   ])("answers a lecturer's mark at %s with %s", async (time, expectedStatus) => {
-    const { clock, student, sendMarks } = await createSessionServer();
+    const { clock, student, sendMarks } = await createAttendanceFixture();
     clock.setTime(time);
 
     const response = await sendMarks([createMarkInput(student, 'present')]);
@@ -148,7 +148,7 @@ describe('the edit window', () => {
   });
 
   it('does not apply to an admin', async () => {
-    const { campus, clock, student, sendMarks, listStatuses } = await createSessionServer();
+    const { campus, clock, student, sendMarks, listStatuses } = await createAttendanceFixture();
     const admin = await insertMember(campus, { role: 'admin' });
     clock.advanceTime(10 * DAY_MS);
 
@@ -158,7 +158,7 @@ describe('the edit window', () => {
   });
 
   it('does not apply to a replay of saved marks', async () => {
-    const { clock, student, sendMarks } = await createSessionServer();
+    const { clock, student, sendMarks } = await createAttendanceFixture();
     const marks = [createMarkInput(student, 'present')];
     const first = await sendMarks(marks);
     clock.advanceTime(10 * DAY_MS);
@@ -169,7 +169,7 @@ describe('the edit window', () => {
   });
 
   it('applies to deleting the session', async () => {
-    const { clock, lecturer, session } = await createSessionServer();
+    const { clock, lecturer, session } = await createAttendanceFixture();
     clock.advanceTime(10 * DAY_MS);
 
     const response = await lecturer.api.delete(`/attendance/sessions/${session.id}`);
@@ -180,7 +180,7 @@ describe('the edit window', () => {
 
 describe("a student's view", () => {
   async function createMarkedClass() {
-    const server = await createSessionServer();
+    const server = await createAttendanceFixture();
     const classmate = await insertClassmate(server.campus, server.section.id);
     await server.sendMarks([
       createMarkInput(server.student, 'late'),
@@ -207,7 +207,7 @@ describe("a student's view", () => {
 describe('reports', () => {
   /** Three marked sessions, then today's, in which the student has no mark. */
   async function createHistory() {
-    const server = await createSessionServer();
+    const server = await createAttendanceFixture();
     await insertAttendanceHistory(server.student, server.section, ['present', 'late', 'excused']);
     return { ...server, path: `/sections/${server.section.id}/attendance` };
   }

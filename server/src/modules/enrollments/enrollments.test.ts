@@ -13,7 +13,7 @@ const meeting = { weekday: 1, start: '08:00', end: '09:40', room: 'B 204' };
 const CONCURRENT_REQUEST_COUNT = 8;
 
 /** `student` is enrolled in `section`, which has `meeting`. */
-async function createEnrolledSession(sectionOverrides = {}) {
+async function createEnrollmentFixture(sectionOverrides = {}) {
   const { campus, admin } = await createAdminSession();
   return {
     campus,
@@ -40,7 +40,7 @@ function listErrorCodes(responses) {
 
 describe('POST /enrollments', () => {
   it('returns 409 section_full at capacity, even with overrideConflict', async () => {
-    const { campus, admin, section } = await createEnrolledSession({ capacity: 1 });
+    const { campus, admin, section } = await createEnrollmentFixture({ capacity: 1 });
     const student = await insertMember(campus);
 
     const response = await enrollStudent(admin, section, student, { overrideConflict: true });
@@ -49,7 +49,7 @@ describe('POST /enrollments', () => {
   });
 
   it('gives the last seat to one of several concurrent requests', async () => {
-    const { campus, admin, section } = await createEnrolledSession({ capacity: 2 });
+    const { campus, admin, section } = await createEnrollmentFixture({ capacity: 2 });
     const students = await runConcurrently(() => insertMember(campus));
 
     const responses = await Promise.all(
@@ -62,7 +62,7 @@ describe('POST /enrollments', () => {
   });
 
   it('returns the existing enrollment of a student in a full section', async () => {
-    const { admin, section, student, enrollment } = await createEnrolledSession({ capacity: 1 });
+    const { admin, section, student, enrollment } = await createEnrollmentFixture({ capacity: 1 });
 
     const response = await enrollStudent(admin, section, student);
 
@@ -70,7 +70,7 @@ describe('POST /enrollments', () => {
   });
 
   it('names the other section when meetings overlap', async () => {
-    const { campus, admin, section, student } = await createEnrolledSession();
+    const { campus, admin, section, student } = await createEnrollmentFixture();
     const overlappingSection = await insertSection(campus, { meetings: [meeting] });
 
     const response = await enrollStudent(admin, overlappingSection, student);
@@ -82,7 +82,7 @@ describe('POST /enrollments', () => {
   });
 
   it('enrolls despite an overlap with overrideConflict', async () => {
-    const { campus, admin, student } = await createEnrolledSession();
+    const { campus, admin, student } = await createEnrollmentFixture();
     const section = await insertSection(campus, { meetings: [meeting] });
 
     const response = await enrollStudent(admin, section, student, { overrideConflict: true });
@@ -91,7 +91,7 @@ describe('POST /enrollments', () => {
   });
 
   it('ignores an overlap in another term', async () => {
-    const { campus, admin, student } = await createEnrolledSession();
+    const { campus, admin, student } = await createEnrollmentFixture();
     const { id: termId } = await insertTerm(campus, { isActive: false });
     const section = await insertSection(campus, { termId, meetings: [meeting] });
 
@@ -101,7 +101,7 @@ describe('POST /enrollments', () => {
   });
 
   it('ignores an overlap with a dropped enrollment', async () => {
-    const { campus, admin, student, enrollment } = await createEnrolledSession();
+    const { campus, admin, student, enrollment } = await createEnrollmentFixture();
     const section = await insertSection(campus, { meetings: [meeting] });
     await admin.api.delete(`/enrollments/${enrollment.id}`);
 
@@ -111,7 +111,7 @@ describe('POST /enrollments', () => {
   });
 
   it('enrolls a student in one of several overlapping sections requested concurrently', async () => {
-    const { campus, admin } = await createEnrolledSession();
+    const { campus, admin } = await createEnrollmentFixture();
     const student = await insertMember(campus);
     const sections = await runConcurrently(() => insertSection(campus, { meetings: [meeting] }));
 
@@ -128,7 +128,7 @@ describe('POST /enrollments', () => {
     { reason: 'not_a_student', member: { role: 'lecturer' } },
     { reason: 'inactive_member', member: { active: false } },
   ])('reports $reason on studentId', async ({ reason, member }) => {
-    const { campus, admin, section } = await createEnrolledSession();
+    const { campus, admin, section } = await createEnrollmentFixture();
 
     const response = await enrollStudent(admin, section, await insertMember(campus, member));
 
@@ -136,7 +136,7 @@ describe('POST /enrollments', () => {
   });
 
   it('restores a dropped enrollment', async () => {
-    const { admin, section, student, enrollment } = await createEnrolledSession({ capacity: 1 });
+    const { admin, section, student, enrollment } = await createEnrollmentFixture({ capacity: 1 });
     await admin.api.delete(`/enrollments/${enrollment.id}`);
 
     const response = await enrollStudent(admin, section, student);
@@ -159,7 +159,7 @@ describe('POST /enrollments', () => {
   });
 
   it("restores a re-enrolled student's attendance marks", async () => {
-    const { admin, section, student, enrollment } = await createEnrolledSession();
+    const { admin, section, student, enrollment } = await createEnrollmentFixture();
     await insertAttendanceHistory(student, section, ['present', 'absent']);
     await admin.api.delete(`/enrollments/${enrollment.id}`);
 
@@ -172,7 +172,7 @@ describe('POST /enrollments', () => {
 
 describe('DELETE /enrollments/:id', () => {
   it('frees one seat under concurrent requests', async () => {
-    const { campus, admin, section, enrollment } = await createEnrolledSession();
+    const { campus, admin, section, enrollment } = await createEnrollmentFixture();
     await runConcurrently(async () => enrollStudent(admin, section, await insertMember(campus)));
 
     await runConcurrently(() => admin.api.delete(`/enrollments/${enrollment.id}`));
@@ -182,7 +182,7 @@ describe('DELETE /enrollments/:id', () => {
   });
 
   it('removes the student from the roster', async () => {
-    const { admin, section, enrollment } = await createEnrolledSession();
+    const { admin, section, enrollment } = await createEnrollmentFixture();
 
     await admin.api.delete(`/enrollments/${enrollment.id}`);
 
@@ -192,7 +192,7 @@ describe('DELETE /enrollments/:id', () => {
 
 describe('GET /sections/:id/enrollments', () => {
   it('continues after nextCursor in name order', async () => {
-    const { campus, admin, section } = await createEnrolledSession();
+    const { campus, admin, section } = await createEnrollmentFixture();
     await enrollStudent(admin, section, await insertMember(campus, { fullName: 'adi Nugroho' }));
     const path = `/sections/${section.id}/enrollments`;
     const { nextCursor } = (await admin.api.get(`${path}?limit=1`)).body;

@@ -3,7 +3,7 @@ import { insertEnrollment, insertMember } from '../../testing/factories';
 import { insertGradedSection, insertScores } from '../../testing/gradeFactories';
 import { createTestServer } from '../../testing/testServer';
 
-async function arrangeGradebook(options = {}) {
+async function createGradebookFixture(options = {}) {
   const { campus } = await createTestServer();
   const fixture = await insertGradedSection(campus, options);
   const { lecturer, section, student, components } = fixture;
@@ -58,7 +58,7 @@ async function sendDuringWrite({ database }, sql, sendRequest) {
 
 describe('PUT /sections/:id/grade-components', () => {
   it('creates, updates, removes and orders the components as listed', async () => {
-    const { components, putComponents, getGradebook } = await arrangeGradebook();
+    const { components, putComponents, getGradebook } = await createGradebookFixture();
     const expected = [
       { ...components[1], name: 'Proyek', weightPct: 66.67 },
       { name: 'Kuis', weightPct: 10 },
@@ -70,7 +70,7 @@ describe('PUT /sections/:id/grade-components', () => {
   });
 
   it('returns 409 component_has_scores when a scored component is omitted', async () => {
-    const { components, putComponents } = await arrangeGradebook({ scores: [0] });
+    const { components, putComponents } = await createGradebookFixture({ scores: [0] });
 
     const response = await putComponents([components[1]]);
 
@@ -78,7 +78,7 @@ describe('PUT /sections/:id/grade-components', () => {
   });
 
   it('removes a component that only a dropped student has a score in', async () => {
-    const { campus, section, components, putComponents } = await arrangeGradebook();
+    const { campus, section, components, putComponents } = await createGradebookFixture();
     const droppedStudent = await insertDroppedStudent(campus, section.id);
     await insertScores(campus, droppedStudent.id, components, [70]);
 
@@ -88,7 +88,7 @@ describe('PUT /sections/:id/grade-components', () => {
   });
 
   it("audits a dropped student's score that is removed with its component", async () => {
-    const { campus, section, components, putComponents } = await arrangeGradebook();
+    const { campus, section, components, putComponents } = await createGradebookFixture();
     const droppedStudent = await insertDroppedStudent(campus, section.id);
     await insertScores(campus, droppedStudent.id, components, [70, 80]);
 
@@ -100,7 +100,7 @@ describe('PUT /sections/:id/grade-components', () => {
   });
 
   it('returns 409 weights_invalid when published weights would not total 100', async () => {
-    const { components, putComponents } = await arrangeGradebook({ isPublished: true });
+    const { components, putComponents } = await createGradebookFixture({ isPublished: true });
 
     const response = await putComponents([components[0], { ...components[1], weightPct: 50 }]);
 
@@ -108,7 +108,9 @@ describe('PUT /sections/:id/grade-components', () => {
   });
 
   it('audits the weights that change after publication', async () => {
-    const { campus, components, putComponents } = await arrangeGradebook({ isPublished: true });
+    const { campus, components, putComponents } = await createGradebookFixture({
+      isPublished: true,
+    });
 
     await putComponents(components.map(component => ({ ...component, weightPct: 50 })));
 
@@ -119,7 +121,7 @@ describe('PUT /sections/:id/grade-components', () => {
   });
 
   it("returns 404 for the id of another section's component", async () => {
-    const { campus, putComponents } = await arrangeGradebook();
+    const { campus, putComponents } = await createGradebookFixture();
     const otherSection = await insertGradedSection(campus);
 
     const response = await putComponents(otherSection.components);
@@ -128,7 +130,7 @@ describe('PUT /sections/:id/grade-components', () => {
   });
 
   it('refuses names that differ only in case', async () => {
-    const { components, putComponents } = await arrangeGradebook();
+    const { components, putComponents } = await createGradebookFixture();
 
     const response = await putComponents([components[0], { name: 'uts', weightPct: 60 }]);
 
@@ -138,7 +140,9 @@ describe('PUT /sections/:id/grade-components', () => {
 
 describe('PUT /grades', () => {
   it('changes only the listed scores', async () => {
-    const { createEntry, putEntries, getGradebook } = await arrangeGradebook({ scores: [80, 90] });
+    const { createEntry, putEntries, getGradebook } = await createGradebookFixture({
+      scores: [80, 90],
+    });
 
     await putEntries([createEntry(0, 85.5)]);
 
@@ -146,7 +150,9 @@ describe('PUT /grades', () => {
   });
 
   it('clears a score that is null', async () => {
-    const { createEntry, putEntries, getGradebook } = await arrangeGradebook({ scores: [80, 90] });
+    const { createEntry, putEntries, getGradebook } = await createGradebookFixture({
+      scores: [80, 90],
+    });
 
     await putEntries([createEntry(0, null), createEntry(1, 0)]);
 
@@ -159,7 +165,7 @@ describe('PUT /grades', () => {
     [85.555, 'too_many_decimals'],
     [undefined, 'required'],
   ])('refuses the score %s as %s', async (score, reason) => {
-    const { createEntry, putEntries } = await arrangeGradebook();
+    const { createEntry, putEntries } = await createGradebookFixture();
 
     const response = await putEntries([createEntry(0, score)]);
 
@@ -167,7 +173,7 @@ describe('PUT /grades', () => {
   });
 
   it('returns 400 when two entries name the same component and student', async () => {
-    const { createEntry, putEntries } = await arrangeGradebook();
+    const { createEntry, putEntries } = await createGradebookFixture();
 
     const response = await putEntries([createEntry(0, 70), createEntry(0, 80)]);
 
@@ -175,7 +181,7 @@ describe('PUT /grades', () => {
   });
 
   it('refuses a dropped student as not_enrolled', async () => {
-    const { campus, section, createEntry, putEntries } = await arrangeGradebook();
+    const { campus, section, createEntry, putEntries } = await createGradebookFixture();
     const { id: studentId } = await insertDroppedStudent(campus, section.id);
 
     const response = await putEntries([createEntry(0, 70), { ...createEntry(0, 80), studentId }]);
@@ -186,7 +192,7 @@ describe('PUT /grades', () => {
   });
 
   it("saves nothing when one entry is in another lecturer's section", async () => {
-    const { campus, createEntry, putEntries, getGradebook } = await arrangeGradebook();
+    const { campus, createEntry, putEntries, getGradebook } = await createGradebookFixture();
     const other = await insertGradedSection(campus);
     const otherEntry = {
       componentId: other.components[0].id,
@@ -201,7 +207,7 @@ describe('PUT /grades', () => {
   });
 
   it('audits only the scores that change after publication', async () => {
-    const { campus, createEntry, putEntries } = await arrangeGradebook({
+    const { campus, createEntry, putEntries } = await createGradebookFixture({
       scores: [80, 90],
       isPublished: true,
     });
@@ -214,7 +220,7 @@ describe('PUT /grades', () => {
   });
 
   it('audits nothing before publication', async () => {
-    const { campus, createEntry, putEntries } = await arrangeGradebook({ scores: [80] });
+    const { campus, createEntry, putEntries } = await createGradebookFixture({ scores: [80] });
 
     await putEntries([createEntry(0, 82)]);
 
@@ -226,7 +232,7 @@ describe('POST /sections/:id/grades/publish', () => {
   it.each([{ UTS: 40, UAS: 50 }, { Tugas: 33.33, UTS: 33.33, UAS: 33.33 }, {}])(
     'returns 409 weights_invalid for the weights %j',
     async weights => {
-      const { publishGrades } = await arrangeGradebook({ weights });
+      const { publishGrades } = await createGradebookFixture({ weights });
 
       const response = await publishGrades();
 
@@ -236,7 +242,7 @@ describe('POST /sections/:id/grades/publish', () => {
 
   it('publishes with the weights 33.4, 33.3 and 33.3', async () => {
     const weights = { Tugas: 33.4, UTS: 33.3, UAS: 33.3 };
-    const { publishGrades, getGradebook } = await arrangeGradebook({ weights });
+    const { publishGrades, getGradebook } = await createGradebookFixture({ weights });
 
     await publishGrades();
 
@@ -244,7 +250,7 @@ describe('POST /sections/:id/grades/publish', () => {
   });
 
   it('counts the blank scores of active enrollments only', async () => {
-    const { campus, section, publishGrades } = await arrangeGradebook({ scores: [0] });
+    const { campus, section, publishGrades } = await createGradebookFixture({ scores: [0] });
     await insertDroppedStudent(campus, section.id);
 
     const response = await publishGrades();
@@ -253,7 +259,7 @@ describe('POST /sections/:id/grades/publish', () => {
   });
 
   it('notifies each actively enrolled student once when requests are concurrent', async () => {
-    const { campus, section, student, publishGrades } = await arrangeGradebook();
+    const { campus, section, student, publishGrades } = await createGradebookFixture();
     await insertDroppedStudent(campus, section.id);
 
     await Promise.all(Array.from({ length: 5 }, publishGrades));
@@ -268,7 +274,7 @@ describe('concurrent writes', () => {
   const publicationSql = 'UPDATE sections SET grades_published_at = now()';
 
   it('refuses to publish weights that change meanwhile', async () => {
-    const { campus, publishGrades } = await arrangeGradebook();
+    const { campus, publishGrades } = await createGradebookFixture();
 
     const response = await sendDuringWrite(
       campus,
@@ -280,7 +286,7 @@ describe('concurrent writes', () => {
   });
 
   it('refuses incomplete weights when the grades are published meanwhile', async () => {
-    const { campus, components, putComponents } = await arrangeGradebook();
+    const { campus, components, putComponents } = await createGradebookFixture();
 
     const response = await sendDuringWrite(campus, publicationSql, () =>
       putComponents([components[0]]),
@@ -290,7 +296,7 @@ describe('concurrent writes', () => {
   });
 
   it('audits a score when the grades are published meanwhile', async () => {
-    const { campus, createEntry, putEntries } = await arrangeGradebook();
+    const { campus, createEntry, putEntries } = await createGradebookFixture();
 
     await sendDuringWrite(campus, publicationSql, () => putEntries([createEntry(0, 70)]));
 
@@ -298,7 +304,7 @@ describe('concurrent writes', () => {
   });
 
   it('returns 404 for a score whose component is removed meanwhile', async () => {
-    const { campus, createEntry, putEntries } = await arrangeGradebook();
+    const { campus, createEntry, putEntries } = await createGradebookFixture();
 
     const response = await sendDuringWrite(campus, 'DELETE FROM grade_components', () =>
       putEntries([createEntry(0, 70)]),

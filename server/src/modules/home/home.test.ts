@@ -14,15 +14,10 @@ import {
   insertMember,
   insertRegistration,
   insertSection,
-  insertTaughtSection,
   insertTerm,
 } from '../../testing/factories';
+import { createSectionServer } from '../../testing/sectionServer';
 import { createTestServer } from '../../testing/testServer';
-
-async function createClass() {
-  const { campus } = await createTestServer();
-  return { campus, ...(await insertTaughtSection(campus)) };
-}
 
 async function getHome(member) {
   return homeSchema.parse((await member.api.get('/home')).body);
@@ -38,7 +33,7 @@ it('returns empty lists in an institution with no term', async () => {
 
 describe('sections', () => {
   it('omits a dropped section and a section of another term', async () => {
-    const { campus, student, section } = await createClass();
+    const { campus, student, section } = await createSectionServer();
     const pastTerm = await insertTerm(campus, { isActive: false });
     const pastSection = await insertSection(campus, { termId: pastTerm.id });
     const droppedSection = await insertSection(campus);
@@ -55,7 +50,7 @@ describe('sections', () => {
   });
 
   it('gives the lecturer the date of the latest attendance session', async () => {
-    const { campus, lecturer, section } = await createClass();
+    const { campus, lecturer, section } = await createSectionServer();
     await insertAttendanceSession(campus, section, '2027-03-09');
     await insertAttendanceSession(campus, section, '2027-03-02');
 
@@ -65,7 +60,7 @@ describe('sections', () => {
   });
 
   it("reports today's attendance session although a later date has one", async () => {
-    const { campus, lecturer, section } = await createClass();
+    const { campus, lecturer, section } = await createSectionServer();
     const { date } = await insertAttendanceSession(campus, section);
     await insertAttendanceSession(campus, section, getCampusDate(campus, 7));
 
@@ -77,7 +72,7 @@ describe('sections', () => {
 
 describe('pendingAssignments', () => {
   it("lists only a student's unsubmitted assignments", async () => {
-    const { campus, student, section } = await createClass();
+    const { campus, student, section } = await createSectionServer();
     const unsubmitted = await insertAssignment(campus, { sectionId: section.id });
     await submitFile(student, (await insertAssignment(campus, { sectionId: section.id })).id);
 
@@ -87,7 +82,7 @@ describe('pendingAssignments', () => {
   });
 
   it("counts the unscored submissions of a lecturer's active students", async () => {
-    const { campus, lecturer, student, section } = await createClass();
+    const { campus, lecturer, student, section } = await createSectionServer();
     const admin = await insertMember(campus, { role: 'admin' });
     const droppedStudent = await insertMember(campus);
     const enrollment = await insertEnrollment(campus, {
@@ -107,7 +102,7 @@ describe('pendingAssignments', () => {
 
 describe('upcomingActivities', () => {
   it('lists the next three, soonest first', async () => {
-    const { campus, student } = await createClass();
+    const { campus, student } = await createSectionServer();
     for (const dayCount of [4, 2, 1, 3]) {
       await insertActivity(campus, {
         title: `Day ${dayCount}`,
@@ -121,7 +116,7 @@ describe('upcomingActivities', () => {
   });
 
   it('omits draft, cancelled and started activities', async () => {
-    const { campus, student } = await createClass();
+    const { campus, student } = await createSectionServer();
     await insertActivity(campus, { status: 'draft', organizerId: student.id });
     await insertActivity(campus, { status: 'cancelled' });
     await insertActivity(campus, { startAt: getTimestamp(campus, -HOUR_MS) });
@@ -143,7 +138,7 @@ it('lists a group invitation with the inviter', async () => {
 });
 
 it('omits an announcement once it has been read', async () => {
-  const { lecturer, student, section } = await createClass();
+  const { lecturer, student, section } = await createSectionServer();
   const announcement = { scope: 'section', scopeId: section.id, body: 'Bawa laptop.' };
   const { body: read } = await lecturer.api.post('/announcements', {
     ...announcement,
@@ -156,7 +151,7 @@ it('omits an announcement once it has been read', async () => {
 });
 
 it('counts unread notifications', async () => {
-  const { campus, lecturer, student } = await createClass();
+  const { campus, lecturer, student } = await createSectionServer();
   const activity = await insertActivity(campus, { organizerId: lecturer.id });
   await insertRegistration(campus, { activityId: activity.id, memberId: student.id });
   await lecturer.api.patch(`/activities/${activity.id}/status`, { status: 'cancelled' });

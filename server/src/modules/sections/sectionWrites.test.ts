@@ -18,7 +18,7 @@ import { insertGradedSection } from '../../testing/gradeFactories';
 
 const mondayMeeting = { weekday: 1, start: '08:00', end: '09:40', room: 'B 204' };
 
-async function createSectionSession(sectionOverrides = {}) {
+async function createSectionFixture(sectionOverrides = {}) {
   const session = await createAdminSession();
   const taught = await insertTaughtSection(session.campus, sectionOverrides);
   return { ...session, ...taught, path: `/sections/${taught.section.id}` };
@@ -26,7 +26,7 @@ async function createSectionSession(sectionOverrides = {}) {
 
 describe('POST /sections', () => {
   it("adds the section to its lecturer's list", async () => {
-    const { admin, lecturer, section } = await createSectionSession();
+    const { admin, lecturer, section } = await createSectionFixture();
 
     await admin.api.post('/sections', { ...section, name: 'B', meetings: [mondayMeeting] });
 
@@ -47,7 +47,7 @@ describe('POST /sections', () => {
       input: { meetings: [mondayMeeting, mondayMeeting] },
     },
   ])('reports $reason on $field', async ({ field, reason, input }) => {
-    const { admin, section } = await createSectionSession();
+    const { admin, section } = await createSectionFixture();
 
     const response = await admin.api.post('/sections', { ...section, name: 'B', ...input });
 
@@ -58,7 +58,7 @@ describe('POST /sections', () => {
     { reason: 'not_a_lecturer', member: { role: 'student' } },
     { reason: 'inactive_member', member: { role: 'lecturer', active: false } },
   ])('reports $reason on lecturerId', async ({ reason, member }) => {
-    const { campus, admin, section } = await createSectionSession();
+    const { campus, admin, section } = await createSectionFixture();
     const { id: lecturerId } = await insertMember(campus, member);
 
     const response = await admin.api.post('/sections', { ...section, name: 'B', lecturerId });
@@ -75,7 +75,7 @@ describe('PATCH /sections/:id', () => {
   }
 
   it('changes only the fields sent', async () => {
-    const { admin, section, path } = await createSectionSession({ meetings: [mondayMeeting] });
+    const { admin, section, path } = await createSectionFixture({ meetings: [mondayMeeting] });
 
     const response = await admin.api.patch(path, { capacity: 30 });
 
@@ -83,7 +83,7 @@ describe('PATCH /sections/:id', () => {
   });
 
   it('refuses a student as the new lecturer', async () => {
-    const { admin, student, path } = await createSectionSession();
+    const { admin, student, path } = await createSectionFixture();
 
     const response = await admin.api.patch(path, { lecturerId: student.id });
 
@@ -91,7 +91,7 @@ describe('PATCH /sections/:id', () => {
   });
 
   it('returns 409 capacity_below_minimum when capacity < enrollmentCount', async () => {
-    const { campus, admin, section, path } = await createSectionSession();
+    const { campus, admin, section, path } = await createSectionFixture();
     const { id: studentId } = await insertMember(campus);
     await insertEnrollment(campus, { sectionId: section.id, studentId });
 
@@ -101,7 +101,7 @@ describe('PATCH /sections/:id', () => {
   });
 
   it('names the section that the new meetings overlap', async () => {
-    const { campus, admin, student, path } = await createSectionSession();
+    const { campus, admin, student, path } = await createSectionFixture();
     const { id: sectionId } = await enrollInMondaySection(campus, student);
 
     const response = await admin.api.patch(path, { meetings: [mondayMeeting] });
@@ -113,7 +113,7 @@ describe('PATCH /sections/:id', () => {
   });
 
   it('saves overlapping meetings with overrideConflict', async () => {
-    const { campus, admin, student, path } = await createSectionSession();
+    const { campus, admin, student, path } = await createSectionFixture();
     await enrollInMondaySection(campus, student);
 
     const response = await admin.api.patch(path, {
@@ -125,7 +125,7 @@ describe('PATCH /sections/:id', () => {
   });
 
   it('does not warn about an overlap that already existed', async () => {
-    const { campus, admin, student, path } = await createSectionSession({
+    const { campus, admin, student, path } = await createSectionFixture({
       meetings: [mondayMeeting],
     });
     await enrollInMondaySection(campus, student);
@@ -138,7 +138,7 @@ describe('PATCH /sections/:id', () => {
   });
 
   it("moves the section's enrollments to its new term", async () => {
-    const { campus, admin, student, section, path } = await createSectionSession();
+    const { campus, admin, student, section, path } = await createSectionFixture();
     const { id: termId } = await insertTerm(campus, { isActive: false });
 
     await admin.api.patch(path, { termId });
@@ -151,7 +151,7 @@ describe('PATCH /sections/:id', () => {
 describe('DELETE /sections/:id', () => {
   /** The section holds one material, one submission, one attendance mark and one post. */
   async function createSessionWithContent() {
-    const session = await createSectionSession();
+    const session = await createSectionFixture();
     const { campus, lecturer, student, section } = session;
     await uploadMaterial(lecturer, section.id);
     await submitFile(student, (await insertAssignment(campus, { sectionId: section.id })).id);
@@ -162,7 +162,7 @@ describe('DELETE /sections/:id', () => {
   }
 
   it('deletes a section that has only enrollments without confirmation', async () => {
-    const { admin, path } = await createSectionSession();
+    const { admin, path } = await createSectionFixture();
 
     await admin.api.delete(path);
 

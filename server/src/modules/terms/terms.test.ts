@@ -1,13 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { insertMember, insertTerm } from '../../testing/factories';
-import { createTestServer } from '../../testing/testServer';
+import { createAdminSession } from '../../testing/adminSession';
+import { insertTerm } from '../../testing/factories';
 
 const termInput = { name: '2027/2028 Ganjil', startDate: '2027-08-30', endDate: '2027-12-19' };
-
-async function createAdminSession() {
-  const { campus } = await createTestServer();
-  return { campus, admin: await insertMember(campus, { role: 'admin' }) };
-}
 
 async function listActiveTermIds(admin) {
   const { body } = await admin.api.get('/terms');
