@@ -22,7 +22,7 @@ function toColumnArrays(entries: GradeEntry[]): unknown[][] {
   ];
 }
 
-/** Takes the lock of `lockGradebook` on each component's section, in id order to avoid deadlocks. */
+/** Like `lockSectionRow`, for each component's section, in id order to avoid deadlocks. */
 export function lockComponentSections(
   { database, institutionId }: InstitutionContext,
   componentIds: string[],

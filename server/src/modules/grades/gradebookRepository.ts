@@ -40,17 +40,6 @@ export function findGradebook(
   );
 }
 
-/** Serializes the section's component edits, score writes, publication and enrollment changes. */
-export async function lockGradebook(
-  { database, institutionId }: InstitutionContext,
-  sectionId: string,
-): Promise<void> {
-  await database.execute(
-    'SELECT FROM sections WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE',
-    [institutionId, sectionId],
-  );
-}
-
 export async function replaceComponents(
   { database, institutionId }: InstitutionContext,
   sectionId: string,

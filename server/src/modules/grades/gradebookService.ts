@@ -13,13 +13,9 @@ import { AppError, requireFound } from '../../errors';
 import { recordAudit } from '../audit/recording';
 import { notifyMembers } from '../notifications/service';
 import { assertCanManageSection } from '../sections/access';
+import { lockSectionRow } from '../sections/writeRepository';
 import { clearRemovedComponents } from './entryService';
-import {
-  findGradebook,
-  lockGradebook,
-  replaceComponents,
-  updatePublishedAt,
-} from './gradebookRepository';
+import { findGradebook, replaceComponents, updatePublishedAt } from './gradebookRepository';
 
 export async function getGradebook(context: MemberContext, sectionId: string): Promise<Gradebook> {
   await assertCanManageSection(context, sectionId);
@@ -33,7 +29,7 @@ function runWithLockedGradebook<Result>(
   work: (transaction: MemberContext, gradebook: Gradebook) => Promise<Result>,
 ): Promise<Result> {
   return runInTransaction(context, async transaction => {
-    await lockGradebook(transaction, sectionId);
+    await lockSectionRow(transaction, sectionId);
     return work(transaction, await getGradebook(transaction, sectionId));
   });
 }

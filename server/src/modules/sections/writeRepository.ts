@@ -60,18 +60,23 @@ export async function lockAllSections({
   await database.execute(`SELECT pg_advisory_xact_lock(${ALL_SECTIONS_LOCK_KEY})`, [institutionId]);
 }
 
-/** To avoid deadlocks, lock a section before any member. */
-export async function lockSection(
+/** Serializes the section's edits, enrollment changes and grade writes. */
+export async function lockSectionRow(
   { database, institutionId }: InstitutionContext,
   sectionId: string,
 ): Promise<void> {
-  await database.execute(`SELECT pg_advisory_xact_lock_shared(${ALL_SECTIONS_LOCK_KEY})`, [
-    institutionId,
-  ]);
   await database.execute(
     'SELECT FROM sections WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE',
     [institutionId, sectionId],
   );
+}
+
+/** Also waits for `lockAllSections`. To avoid deadlocks, lock a section before any member. */
+export async function lockSection(context: InstitutionContext, sectionId: string): Promise<void> {
+  await context.database.execute(`SELECT pg_advisory_xact_lock_shared(${ALL_SECTIONS_LOCK_KEY})`, [
+    context.institutionId,
+  ]);
+  await lockSectionRow(context, sectionId);
 }
 
 /** Returns the ids of the locked students. */
