@@ -112,6 +112,7 @@ CREATE TABLE sign_in_attempts (
   redirect_uri text NOT NULL,
   language text NOT NULL,
   provider_verifier text NOT NULL,
+  prompt_login boolean NOT NULL,
   -- These three are set once the provider has answered.
   code_hash text UNIQUE,
   subject text,

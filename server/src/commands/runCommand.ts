@@ -1,10 +1,11 @@
 import { domainSchema } from '@sivitas/contract';
 import { pino } from 'pino';
+import { z } from 'zod';
 import { readConfig } from '../config';
 import { createInstitutionContext, type Dependencies, type InstitutionContext } from '../context';
 import { closeDependencies, openDependencies } from '../dependencies';
 import { getInstitutionByDomain } from '../modules/institutions/service';
-import { parseInput } from '../validation';
+import { parseFlags } from './flags';
 
 export const commandLogger = pino({ level: 'warn' }, process.stderr);
 
@@ -23,8 +24,9 @@ export function runInstitutionCommand(
   domain: string,
   work: (context: InstitutionContext) => Promise<void>,
 ): Promise<void> {
+  const flags = parseFlags(z.object({ domain: domainSchema }), { domain });
   return runCommand(async dependencies => {
-    const { id } = await getInstitutionByDomain(dependencies, parseInput(domainSchema, domain));
+    const { id } = await getInstitutionByDomain(dependencies, flags.domain);
     await work(createInstitutionContext(dependencies, id));
   });
 }

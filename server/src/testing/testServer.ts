@@ -87,7 +87,7 @@ export async function createTestServer(overrides: Partial<Dependencies> = {}) {
     clock,
     sendRequest: app.request,
     ssoSettings: {
-      provider: { protocol: 'oidc', issuer: '', clientId: '', encryptedClientSecret: '' },
+      provider: { protocol: 'cas', url: 'https://sso.kampus.example/cas' },
       identityClaims: ['email'],
       memberField: 'email',
     },

@@ -1,32 +1,58 @@
 import * as openid from 'openid-client';
+import { ConfigError } from '../../config';
 import { AppError } from '../../errors';
 import { decryptSecret, hashToken } from '../secrets';
 import { isLoopbackUrl } from '../urls';
-import type { SsoSettings } from './settings';
+import {
+  listIdentifiers,
+  PROVIDER_TIMEOUT_SECONDS,
+  type ProviderAccount,
+  type SsoClient,
+  type SsoExchange,
+} from './exchange';
+import { getOidcRules, omitUnverifiedEmail } from './oidcRules';
+import type { OidcProviderSettings } from './settings';
 
-const PROVIDER_TIMEOUT_SECONDS = 10;
-
-/** What both legs of one sign-in have in common. */
-export interface SsoExchange {
-  settings: SsoSettings;
-  secretKey: string;
-  callbackUrl: string;
-  state: string;
-  /** The PKCE verifier between this server and the provider. */
-  providerVerifier: string;
-}
-
-export interface SsoIdentity {
-  subject: string;
-  /** The trustworthy values of the institution's identity claims. */
-  identifiers: string[];
-}
-
-async function discoverProvider(exchange: SsoExchange): Promise<openid.Configuration> {
-  const { issuer, clientId, encryptedClientSecret } = exchange.settings.provider;
-  const clientSecret = decryptSecret(exchange.secretKey, encryptedClientSecret);
+export function decryptClientSecret(
+  provider: OidcProviderSettings,
+  { secretKey, ssoDomain }: Pick<SsoExchange, 'secretKey' | 'ssoDomain'>,
+): string {
   try {
-    return await openid.discovery(new URL(issuer), clientId, clientSecret, undefined, {
+    return decryptSecret(secretKey, provider.encryptedClientSecret);
+  } catch {
+    throw new ConfigError(
+      `SECRET_KEY: is not the key that encrypted the client secret of ${ssoDomain}. Restore that key, or set OIDC_CLIENT_SECRET and run: npm run cli -- update-institution --domain ${ssoDomain}`,
+    );
+  }
+}
+
+/** Prefers the request body, because many providers do not decode form-encoded Basic credentials. */
+function selectAuthMethod(server: openid.ServerMetadata): OidcProviderSettings['authMethod'] {
+  // The fallback is the default of OpenID Connect Discovery.
+  const methods = server.token_endpoint_auth_methods_supported ?? ['client_secret_basic'];
+  return methods.includes('client_secret_basic') && !methods.includes('client_secret_post')
+    ? 'client_secret_basic'
+    : 'client_secret_post';
+}
+
+function createClientAuth(provider: OidcProviderSettings, clientSecret: string): openid.ClientAuth {
+  return (server, ...request) => {
+    const authenticateClient =
+      (provider.authMethod ?? selectAuthMethod(server)) === 'client_secret_basic'
+        ? openid.ClientSecretBasic(clientSecret)
+        : openid.ClientSecretPost(clientSecret);
+    authenticateClient(server, ...request);
+  };
+}
+
+async function discoverProvider(
+  provider: OidcProviderSettings,
+  exchange: SsoExchange,
+): Promise<openid.Configuration> {
+  const { issuer, clientId } = provider;
+  const clientAuth = createClientAuth(provider, decryptClientSecret(provider, exchange));
+  try {
+    return await openid.discovery(new URL(issuer), clientId, undefined, clientAuth, {
       timeout: PROVIDER_TIMEOUT_SECONDS,
       execute: isLoopbackUrl(issuer) ? [openid.allowInsecureRequests] : [],
     });
@@ -35,28 +61,29 @@ async function discoverProvider(exchange: SsoExchange): Promise<openid.Configura
   }
 }
 
-export async function buildAuthorizationUrl(
+async function buildAuthorizationUrl(
+  provider: OidcProviderSettings,
   exchange: SsoExchange,
-  promptLogin: boolean,
 ): Promise<string> {
-  return openid.buildAuthorizationUrl(await discoverProvider(exchange), {
+  return openid.buildAuthorizationUrl(await discoverProvider(provider, exchange), {
     redirect_uri: exchange.callbackUrl,
-    scope: 'openid email profile',
+    scope: ['openid', 'email', 'profile', ...(provider.extraScopes ?? [])].join(' '),
     state: exchange.state,
     code_challenge: hashToken(exchange.providerVerifier),
     code_challenge_method: 'S256',
-    ...(promptLogin && { prompt: 'login' }),
+    ...(exchange.promptLogin && { prompt: getOidcRules(provider, exchange.ssoDomain).loginPrompt }),
   }).href;
 }
 
-export async function fetchIdentity(
+async function fetchAccount(
+  provider: OidcProviderSettings,
   exchange: SsoExchange,
   callbackParameters: URLSearchParams,
-): Promise<SsoIdentity> {
-  const provider = await discoverProvider(exchange);
+): Promise<ProviderAccount> {
+  const configuration = await discoverProvider(provider, exchange);
   // redirect_uri is derived from this URL, so it must have the public origin, not the proxy's.
   const currentUrl = new URL(`${exchange.callbackUrl}?${callbackParameters}`);
-  const tokens = await openid.authorizationCodeGrant(provider, currentUrl, {
+  const tokens = await openid.authorizationCodeGrant(configuration, currentUrl, {
     expectedState: exchange.state,
     pkceCodeVerifier: exchange.providerVerifier,
     idTokenExpected: true,
@@ -64,13 +91,20 @@ export async function fetchIdentity(
   const idToken = tokens.claims();
   if (!idToken) throw new Error('the token response has no id_token');
 
-  // Some providers put the email in the ID token, and others only in UserInfo.
-  const claims = idToken.email
-    ? idToken
-    : await openid.fetchUserInfo(provider, tokens.access_token, idToken.sub);
-  const { email, email_verified: isVerified } = claims;
+  const rules = getOidcRules(provider, exchange.ssoDomain);
+  const account = rules.readAccount(idToken);
+  const hasIdentifier = listIdentifiers(account.claims, exchange.identityClaims).length > 0;
+  const hasUserInfo = Boolean(configuration.serverMetadata().userinfo_endpoint);
+  if (hasIdentifier || !hasUserInfo || !rules.isUserInfoTrusted) return account;
+
+  // Some providers put the claims in the ID token, and others only in UserInfo.
+  const userInfo = await openid.fetchUserInfo(configuration, tokens.access_token, idToken.sub);
+  return { ...account, claims: { ...account.claims, ...omitUnverifiedEmail(userInfo) } };
+}
+
+export function createOidcClient(provider: OidcProviderSettings, exchange: SsoExchange): SsoClient {
   return {
-    subject: idToken.sub,
-    identifiers: typeof email === 'string' && isVerified === true ? [email] : [],
+    buildAuthorizationUrl: () => buildAuthorizationUrl(provider, exchange),
+    fetchAccount: callbackParameters => fetchAccount(provider, exchange, callbackParameters),
   };
 }

@@ -74,3 +74,14 @@ export async function deleteMemberSessions(
     [institutionId, memberIds],
   );
 }
+
+export function deleteInstitutionSessions({
+  database,
+  institutionId,
+}: InstitutionContext): Promise<number> {
+  return database.execute('DELETE FROM sessions WHERE institution_id = $1', [institutionId]);
+}
+
+export async function deleteSessionsUsedBefore(database: Database, cutoff: Date): Promise<void> {
+  await database.execute('DELETE FROM sessions WHERE last_used_at < $1', [cutoff]);
+}

@@ -1,14 +1,18 @@
 import { DAY_MS, HOUR_MS } from '@sivitas/contract';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Dependencies, InstitutionContext, MemberContext } from '../../context';
 import { AppError } from '../../errors';
 import { generateToken, hashToken } from '../../infrastructure/secrets';
 import {
+  deleteInstitutionSessions,
   deleteSession,
+  deleteSessionsUsedBefore,
   findSession,
   insertSession,
   updateLastUsedAt,
   type SessionDevice,
 } from './sessionRepository';
+import { deleteInstitutionAttempts } from './signInRepository';
 
 const IDLE_TIMEOUT_MS = 30 * DAY_MS;
 // last_used_at is written at most this often, so that most requests authenticate with one read.
@@ -46,4 +50,15 @@ export async function authenticateToken(
 
 export function endSession({ database }: Dependencies, token: string): Promise<void> {
   return deleteSession(database, hashToken(token));
+}
+
+/** Also ends the sign-ins in progress. Returns the number of ended sessions. */
+export async function endInstitutionSessions(context: InstitutionContext): Promise<number> {
+  // This waits for any transaction that is redeeming a code, so its session is deleted as well.
+  await deleteInstitutionAttempts(context);
+  return deleteInstitutionSessions(context);
+}
+
+export function removeExpiredSessions({ clock, database }: Dependencies): Promise<void> {
+  return deleteSessionsUsedBefore(database, subMilliseconds(clock.getTime(), IDLE_TIMEOUT_MS));
 }

@@ -1,62 +1,27 @@
-import { createOidcSettings, startOidcProvider } from '@sivitas/dev/standIns/oidcProvider';
-import { signInAtProvider } from '@sivitas/dev/testing/providerSignIn';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { generateToken, hashToken } from '../../infrastructure/secrets';
+import { describe, expect, it } from 'vitest';
+import { generateToken } from '../../infrastructure/secrets';
 import { ApiClient } from '../../testing/apiClient';
-import { insertCampus, insertMember } from '../../testing/factories';
-import { createTestServer } from '../../testing/testServer';
-
-const EMAIL = 'ayu@students.example';
-const codeVerifier = generateToken();
-
-async function createSignInServer(claimsByLogin = {}) {
-  const server = await createTestServer();
-  const { publicUrl, secretKey } = server.dependencies.config;
-  const provider = await startOidcProvider({ port: 0, apiUrl: publicUrl, claimsByLogin });
-  onTestFinished(provider.close);
-  const ssoSettings = createOidcSettings(provider.issuer, secretKey);
-  const campus = await insertCampus(
-    { ...server.campus, ssoSettings },
-    { ssoDomain: 'kampus.example' },
-  );
-
-  function startSignIn(overrides = {}) {
-    const body = { domain: 'kampus.example', codeChallenge: hashToken(codeVerifier), ...overrides };
-    return server.anonymousApi.post('/auth/sso/start', body);
-  }
-
-  async function obtainCode() {
-    const { authorizationUrl } = (await startSignIn()).body;
-    const appUrl = await signInAtProvider(authorizationUrl, EMAIL, campus.sendRequest);
-    return new URL(appUrl).searchParams.get('code');
-  }
-
-  function completeSignIn(code, overrides = {}) {
-    const body = { code, codeVerifier, deviceName: 'Pixel', appVersion: '1.0.0', ...overrides };
-    return server.anonymousApi.post('/auth/sso/complete', body);
-  }
-
-  return { ...server, campus, startSignIn, obtainCode, completeSignIn };
-}
+import { insertMember } from '../../testing/factories';
+import { createOidcSignInServer, OIDC_LOGIN as EMAIL } from '../../testing/signInServer';
 
 describe('POST /auth/sso/start', () => {
   it.each([' Kampus.Example ', 'https://kampus.example/', 'ayu@kampus.example'])(
     'accepts the domain as "%s"',
     async domain => {
-      const { startSignIn } = await createSignInServer();
+      const { startSignIn } = await createOidcSignInServer();
 
       expect((await startSignIn({ domain })).status).toBe(200);
     },
   );
 
   it('returns 404 for an unknown domain', async () => {
-    const { startSignIn } = await createSignInServer();
+    const { startSignIn } = await createOidcSignInServer();
 
     expect((await startSignIn({ domain: 'other.example' })).status).toBe(404);
   });
 
   it('refuses a redirectUri outside the allow list', async () => {
-    const { startSignIn } = await createSignInServer();
+    const { startSignIn } = await createOidcSignInServer();
 
     const response = await startSignIn({ redirectUri: 'https://other.example/callback' });
 
@@ -64,7 +29,7 @@ describe('POST /auth/sso/start', () => {
   });
 
   it('makes the provider ask for credentials by default', async () => {
-    const { startSignIn } = await createSignInServer();
+    const { startSignIn } = await createOidcSignInServer();
 
     const response = await startSignIn();
 
@@ -74,7 +39,7 @@ describe('POST /auth/sso/start', () => {
 
 describe('GET /auth/sso/callback', () => {
   it('returns to the app with an error when the provider refuses', async () => {
-    const { startSignIn, anonymousApi } = await createSignInServer();
+    const { startSignIn, anonymousApi } = await createOidcSignInServer();
     const state = new URL((await startSignIn()).body.authorizationUrl).searchParams.get('state');
 
     const response = await anonymousApi.get(
@@ -87,7 +52,7 @@ describe('GET /auth/sso/callback', () => {
 
 describe('POST /auth/sso/complete', () => {
   it('returns a working token for the member whose email matches in another case', async () => {
-    const { campus, obtainCode, completeSignIn } = await createSignInServer();
+    const { campus, obtainCode, completeSignIn } = await createOidcSignInServer();
     const member = await insertMember(campus, { email: EMAIL.toUpperCase() });
 
     const { body } = await completeSignIn(await obtainCode());
@@ -101,7 +66,7 @@ describe('POST /auth/sso/complete', () => {
     ['not_registered', 'the member has another subject', { email: EMAIL, ssoSubject: 'other' }],
     ['inactive', 'the member is deactivated', { email: EMAIL, active: false }],
   ])('returns 403 %s when %s', async (code, _description, memberColumns) => {
-    const { campus, obtainCode, completeSignIn } = await createSignInServer();
+    const { campus, obtainCode, completeSignIn } = await createOidcSignInServer();
     await insertMember(campus, memberColumns);
 
     const response = await completeSignIn(await obtainCode());
@@ -110,7 +75,7 @@ describe('POST /auth/sso/complete', () => {
   });
 
   it('returns not_registered for an unverified email', async () => {
-    const server = await createSignInServer({ [EMAIL]: { email_verified: false } });
+    const server = await createOidcSignInServer({ [EMAIL]: { email_verified: false } });
     await insertMember(server.campus, { email: EMAIL });
 
     const response = await server.completeSignIn(await server.obtainCode());
@@ -118,8 +83,26 @@ describe('POST /auth/sso/complete', () => {
     expect(response.body.code).toBe('not_registered');
   });
 
+  it('matches the second identity claim, from UserInfo, against memberNumber', async () => {
+    const { campus, signIn } = await createOidcSignInServer(
+      { [EMAIL]: { nip: '199001012015042001', email_verified: false } },
+      { identityClaims: ['npm', 'nip'], memberField: 'memberNumber' },
+    );
+    const member = await insertMember(campus, { memberNumber: '199001012015042001' });
+
+    expect((await signIn()).body.member.id).toBe(member.id);
+  });
+
+  it('refuses a code that was already answered with not_registered', async () => {
+    const { obtainCode, completeSignIn } = await createOidcSignInServer();
+    const code = await obtainCode();
+    await completeSignIn(code);
+
+    expect((await completeSignIn(code)).status).toBe(401);
+  });
+
   it('refuses a code with another codeVerifier', async () => {
-    const { obtainCode, completeSignIn } = await createSignInServer();
+    const { obtainCode, completeSignIn } = await createOidcSignInServer();
 
     const response = await completeSignIn(await obtainCode(), { codeVerifier: generateToken() });
 
@@ -127,7 +110,7 @@ describe('POST /auth/sso/complete', () => {
   });
 
   it('refuses a code that was already used', async () => {
-    const { campus, obtainCode, completeSignIn } = await createSignInServer();
+    const { campus, obtainCode, completeSignIn } = await createOidcSignInServer();
     await insertMember(campus, { email: EMAIL });
     const code = await obtainCode();
     await completeSignIn(code);
@@ -136,7 +119,7 @@ describe('POST /auth/sso/complete', () => {
   });
 
   it('refuses a code after five minutes', async () => {
-    const { clock, obtainCode, completeSignIn } = await createSignInServer();
+    const { clock, obtainCode, completeSignIn } = await createOidcSignInServer();
     const code = await obtainCode();
     clock.advanceTime(5 * 60_000);
 

@@ -1,6 +1,12 @@
 import type { Language } from '@sivitas/contract';
+import type { InstitutionContext } from '../../context';
 import type { Database } from '../../infrastructure/database/database';
-import type { SsoIdentity } from '../../infrastructure/sso/oidc';
+
+export interface SsoIdentity {
+  subject: string;
+  /** The trusted values of the institution's identity claims. */
+  identifiers: string[];
+}
 
 export interface SignInAttempt {
   state: string;
@@ -9,6 +15,7 @@ export interface SignInAttempt {
   redirectUri: string;
   language: Language;
   providerVerifier: string;
+  promptLogin: boolean;
 }
 
 export async function insertAttempt(
@@ -18,8 +25,9 @@ export async function insertAttempt(
 ): Promise<void> {
   await database.execute(
     `INSERT INTO sign_in_attempts
-       (state, institution_id, code_challenge, redirect_uri, language, provider_verifier, expires_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+       (state, institution_id, code_challenge, redirect_uri, language, provider_verifier,
+        prompt_login, expires_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
     [
       attempt.state,
       attempt.institutionId,
@@ -27,6 +35,7 @@ export async function insertAttempt(
       attempt.redirectUri,
       attempt.language,
       attempt.providerVerifier,
+      attempt.promptLogin,
       expiresAt,
     ],
   );
@@ -39,7 +48,8 @@ export function findUnansweredAttempt(
 ): Promise<SignInAttempt | undefined> {
   return database.queryFirstRow(
     `SELECT state, institution_id AS "institutionId", code_challenge AS "codeChallenge",
-       redirect_uri AS "redirectUri", language, provider_verifier AS "providerVerifier"
+       redirect_uri AS "redirectUri", language, provider_verifier AS "providerVerifier",
+       prompt_login AS "promptLogin"
      FROM sign_in_attempts
      WHERE state = $1 AND code_hash IS NULL AND expires_at > $2`,
     [state, now],
@@ -69,4 +79,15 @@ export function deleteAnsweredAttempt(
      RETURNING institution_id AS "institutionId", subject, identifiers`,
     [codeHash, codeChallenge, now],
   );
+}
+
+export async function deleteInstitutionAttempts({
+  database,
+  institutionId,
+}: InstitutionContext): Promise<void> {
+  await database.execute('DELETE FROM sign_in_attempts WHERE institution_id = $1', [institutionId]);
+}
+
+export async function deleteExpiredAttempts(database: Database, now: Date): Promise<void> {
+  await database.execute('DELETE FROM sign_in_attempts WHERE expires_at <= $1', [now]);
 }

@@ -10,15 +10,11 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { createInstitutionContext, runInTransaction, type Dependencies } from '../../context';
 import { AppError, createFieldError } from '../../errors';
 import { generateToken, hashToken } from '../../infrastructure/secrets';
-import {
-  buildAuthorizationUrl,
-  fetchIdentity,
-  type SsoExchange,
-} from '../../infrastructure/sso/oidc';
-import { selectInstitution, type InstitutionRow } from '../institutions/repository';
+import { selectInstitution } from '../institutions/repository';
 import { getInstitutionByDomain } from '../institutions/service';
 import { lockMemberByIdentifiers, updateSsoSubject } from '../members/repository';
 import { attachPhotoUrl } from '../members/summary';
+import { createSsoClient, fetchIdentity } from './identity';
 import { createSession } from './sessionService';
 import {
   deleteAnsweredAttempt,
@@ -35,20 +31,6 @@ export interface CallbackOutcome {
   isSignedIn: boolean;
   appUrl: string;
   language: Language;
-}
-
-function createExchange(
-  { config }: Dependencies,
-  institution: InstitutionRow,
-  attempt: SignInAttempt,
-): SsoExchange {
-  return {
-    settings: institution.ssoSettings,
-    secretKey: config.secretKey,
-    callbackUrl: `${config.publicUrl}/auth/sso/callback`,
-    state: attempt.state,
-    providerVerifier: attempt.providerVerifier,
-  };
 }
 
 export async function startSignIn(
@@ -68,9 +50,10 @@ export async function startSignIn(
     redirectUri,
     language: input.language,
     providerVerifier: generateToken(),
+    promptLogin: input.promptLogin,
   };
-  const exchange = createExchange(dependencies, institution, attempt);
-  const authorizationUrl = await buildAuthorizationUrl(exchange, input.promptLogin);
+  const client = createSsoClient(dependencies, institution, attempt);
+  const authorizationUrl = await client.buildAuthorizationUrl();
   await insertAttempt(database, attempt, addMinutes(clock.getTime(), ATTEMPT_LIFETIME_MINUTES));
   return { authorizationUrl };
 }
@@ -88,16 +71,11 @@ export async function handleProviderCallback(
   state: string,
   callbackParameters: URLSearchParams,
 ): Promise<CallbackOutcome> {
-  const { clock, database, logger } = dependencies;
+  const { clock, database } = dependencies;
   const attempt = await findUnansweredAttempt(database, state, clock.getTime());
   if (!attempt) return createOutcome(undefined);
 
-  const institution = await selectInstitution(database, attempt.institutionId);
-  const exchange = createExchange(dependencies, institution, attempt);
-  const identity = await fetchIdentity(exchange, callbackParameters).catch((error: Error) => {
-    // Only the message is logged, because the error's cause can hold tokens.
-    logger.warn({ institutionId: institution.id }, `provider sign-in failed: ${error.message}`);
-  });
+  const identity = await fetchIdentity(dependencies, attempt, callbackParameters);
   if (!identity) return createOutcome(attempt);
 
   const code = generateToken();
@@ -109,33 +87,43 @@ export async function handleProviderCallback(
   return createOutcome(attempt, code);
 }
 
-export async function completeSignIn(
-  dependencies: Dependencies,
+/** Returns a refusal instead of throwing it, so that the deletion of the code still commits. */
+async function redeemCode(
+  transaction: Dependencies,
   input: SignInCompletion,
-): Promise<Session> {
-  const { clock, database } = dependencies;
+): Promise<Session | AppError> {
+  const { clock, database } = transaction;
   const identity = await deleteAnsweredAttempt(database, {
     codeHash: hashToken(input.code),
     codeChallenge: hashToken(input.codeVerifier),
     now: clock.getTime(),
   });
   if (!identity) {
-    throw new AppError('unauthenticated', 'code is used, expired or not bound to codeVerifier');
+    return new AppError('unauthenticated', 'code is used, expired or not bound to codeVerifier');
   }
   const { ssoSettings, ...institution } = await selectInstitution(database, identity.institutionId);
+  const { memberField } = ssoSettings;
+  const context = createInstitutionContext(transaction, institution.id);
 
-  const context = createInstitutionContext(dependencies, institution.id);
-  return runInTransaction(context, async transaction => {
-    const { memberField } = ssoSettings;
-    const match = await lockMemberByIdentifiers(transaction, memberField, identity.identifiers);
-    if (!match) throw new AppError('not_registered', `no member has this verified ${memberField}`);
-    if (match.ssoSubject !== null && match.ssoSubject !== identity.subject) {
-      throw new AppError('not_registered', "the subject differs from the member's ssoSubject");
-    }
-    if (!match.active) throw new AppError('inactive', `member ${match.id} is deactivated`);
+  const match = await lockMemberByIdentifiers(context, memberField, identity.identifiers);
+  if (!match) return new AppError('not_registered', `no member has this verified ${memberField}`);
+  if (match.ssoSubject !== null && match.ssoSubject !== identity.subject) {
+    return new AppError('not_registered', "the subject differs from the member's ssoSubject");
+  }
+  if (!match.active) return new AppError('inactive', `member ${match.id} is deactivated`);
 
-    const member = await updateSsoSubject(transaction, match.id, identity.subject);
-    const token = await createSession(transaction, member.id, input);
-    return { token, member: attachPhotoUrl(transaction, member), institution };
-  });
+  const member = await updateSsoSubject(context, match.id, identity.subject);
+  const token = await createSession(context, member.id, input);
+  return { token, member: attachPhotoUrl(context, member), institution };
+}
+
+export async function completeSignIn(
+  dependencies: Dependencies,
+  input: SignInCompletion,
+): Promise<Session> {
+  const result = await runInTransaction(dependencies, transaction =>
+    redeemCode(transaction, input),
+  );
+  if (result instanceof AppError) throw result;
+  return result;
 }

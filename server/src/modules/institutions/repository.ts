@@ -39,3 +39,36 @@ export function selectInstitution(
     institutionId,
   ]);
 }
+
+export function selectInstitutions(database: Database): Promise<InstitutionRow[]> {
+  return database.queryRows(`SELECT ${INSTITUTION_COLUMNS} FROM institutions ORDER BY sso_domain`);
+}
+
+/** FOR UPDATE also blocks new sign-in attempts, whose foreign key references this row. */
+export function lockInstitution(
+  database: Database,
+  institutionId: string,
+): Promise<InstitutionRow> {
+  return database.queryOneRow(
+    `SELECT ${INSTITUTION_COLUMNS} FROM institutions WHERE id = $1 FOR UPDATE`,
+    [institutionId],
+  );
+}
+
+export async function updateInstitution(
+  database: Database,
+  { id, name, ssoDomain, timezone, ssoSettings }: InstitutionRow,
+): Promise<void> {
+  await database.execute(
+    `UPDATE institutions SET name = $2, sso_domain = $3, timezone = $4, sso_settings = $5
+     WHERE id = $1`,
+    [id, name, ssoDomain, timezone, ssoSettings],
+  );
+}
+
+export async function clearSsoSubjects(database: Database, institutionId: string): Promise<void> {
+  await database.execute(
+    'UPDATE members SET sso_subject = NULL WHERE institution_id = $1 AND sso_subject IS NOT NULL',
+    [institutionId],
+  );
+}
