@@ -5,12 +5,15 @@ import { AppError } from './errors';
 import { requireSession } from './http/authentication';
 import { limitBodySize } from './http/bodyLimit';
 import { respondWithError } from './http/errorResponse';
-import { trackRequests } from './http/requestTracking';
+import { trackRequests, type RequestObserver } from './http/requestTracking';
 import type { MemberEnvironment } from './http/router';
 import { memberRouters, publicRouters } from './modules/routers';
 import { createValidationError } from './validation';
 
-export function createApp(dependencies: Dependencies): OpenAPIHono<MemberEnvironment> {
+export function createApp(
+  dependencies: Dependencies,
+  observeRequest?: RequestObserver,
+): OpenAPIHono<MemberEnvironment> {
   const app = new OpenAPIHono<MemberEnvironment>({
     defaultHook: result => {
       if (result.success) return;
@@ -19,7 +22,7 @@ export function createApp(dependencies: Dependencies): OpenAPIHono<MemberEnviron
   });
   app.onError(respondWithError);
   app.notFound(c => respondWithError(new AppError('not_found', 'no route has this path'), c));
-  app.use(trackRequests(dependencies), limitBodySize(memberRouters));
+  app.use(trackRequests(dependencies, observeRequest), limitBodySize(memberRouters));
 
   app.openAPIRegistry.registerComponent('securitySchemes', 'session', {
     type: 'http',

@@ -20,6 +20,7 @@ it.each([
   ['PUBLIC_URL', 'http://sivitas.kampus.example'],
   ['PUBLIC_URL', 'http://127.0.0.1.kampus.example'],
   ['PORT', 'eighty'],
+  ['METRICS_HOST', 'everywhere'],
 ])('refuses %s=%s', (name, value) => {
   expect(() => readConfig({ ...environment, [name]: value })).toThrow(name);
 });
@@ -32,4 +33,18 @@ it('accepts a PUBLIC_URL without TLS on loopback', () => {
 
 it("allows only the app's redirect URI by default", () => {
   expect(readConfig(environment).ssoRedirectUris).toEqual(['sivitas://auth/callback']);
+});
+
+it('treats an empty variable as unset', () => {
+  expect(readConfig({ ...environment, METRICS_PORT: '' }).metricsPort).toBeUndefined();
+});
+
+it('serves metrics on loopback by default', () => {
+  expect(readConfig({ ...environment, METRICS_PORT: '9464' }).metricsHost).toBe('127.0.0.1');
+});
+
+it('requires every SMTP_OAUTH_ variable once one is set', () => {
+  expect(() => readConfig({ ...environment, SMTP_OAUTH_CLIENT_ID: 'sivitas' })).toThrow(
+    'SMTP_OAUTH_REFRESH_TOKEN: is required',
+  );
 });

@@ -12,7 +12,10 @@ import { jobs } from './modules/jobs';
 export async function openDependencies(config: Config, logger: Logger): Promise<Dependencies> {
   const pool = createPool(config.databaseUrl, logger);
   const database = new Database(pool);
-  const pendingMigrations = await listPendingMigrations(database);
+  const pendingMigrations = await listPendingMigrations(database).catch(async (cause: unknown) => {
+    await pool.end();
+    throw new ConfigError('DATABASE_URL: cannot be used', { cause });
+  });
   if (pendingMigrations.length > 0) {
     await pool.end();
     throw new ConfigError(

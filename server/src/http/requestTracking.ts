@@ -4,8 +4,16 @@ import { matchedRoutes } from 'hono/route';
 import type { Dependencies } from '../context';
 import type { MemberEnvironment } from './router';
 
+export type RequestObserver = (
+  labels: { method: string; route: string; status: number },
+  durationMs: number,
+) => void;
+
 /** Gives each request its dependencies, an id, the common headers and one log line. */
-export function trackRequests(dependencies: Dependencies): MiddlewareHandler<MemberEnvironment> {
+export function trackRequests(
+  dependencies: Dependencies,
+  observeRequest?: RequestObserver,
+): MiddlewareHandler<MemberEnvironment> {
   return async (c, next) => {
     const startTime = performance.now();
     const requestId = randomUUID();
@@ -19,12 +27,10 @@ export function trackRequests(dependencies: Dependencies): MiddlewareHandler<Mem
     await next();
 
     // The route pattern is logged, because a URL can hold a sign-in code or a signature.
-    dependencies.logger.info({
-      requestId,
-      method: c.req.method,
-      route: matchedRoutes(c).find(route => route.method !== 'ALL')?.path,
-      status: c.res.status,
-      durationMs: Math.round(performance.now() - startTime),
-    });
+    const route = matchedRoutes(c).find(({ method }) => method !== 'ALL')?.path ?? 'unmatched';
+    const labels = { method: c.req.method, route, status: c.res.status };
+    const durationMs = performance.now() - startTime;
+    dependencies.logger.info({ requestId, ...labels, durationMs: Math.round(durationMs) });
+    observeRequest?.(labels, durationMs);
   };
 }

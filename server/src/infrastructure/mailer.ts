@@ -22,9 +22,12 @@ export interface Mailer {
   close(): void;
 }
 
-export function createSmtpMailer(config: Pick<Config, 'smtpUrl' | 'mailFrom'>): Mailer {
+export function createSmtpMailer(
+  config: Pick<Config, 'smtpUrl' | 'smtpOAuth' | 'mailFrom'>,
+): Mailer {
   const transport = createTransport({
     url: config.smtpUrl,
+    ...(config.smtpOAuth && { auth: { type: 'OAuth2', ...config.smtpOAuth } }),
     pool: true,
     maxConnections: SMTP_CONNECTION_COUNT,
     requireTLS: !isLoopbackUrl(config.smtpUrl),
