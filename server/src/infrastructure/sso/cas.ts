@@ -17,6 +17,8 @@ const xmlParser = new XMLParser({
   removeNSPrefix: true,
   // A member number such as 00123 must stay text.
   parseTagValue: false,
+  // Without this, character references such as the &#x27; in Nur'aini are not decoded.
+  htmlEntities: true,
   ignoreAttributes: name => name !== 'code',
   attributeNamePrefix: '',
 });

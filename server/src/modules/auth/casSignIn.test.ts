@@ -12,6 +12,7 @@ it.each([
     'a repeated attribute',
     '<cas:attributes><cas:npm>9</cas:npm><cas:npm>00123</cas:npm></cas:attributes>',
   ],
+  ['a character reference', '<cas:attributes><cas:npm>&#x30;0123</cas:npm></cas:attributes>'],
   ['an attribute beside the user element', '<cas:npm><![CDATA[00123]]></cas:npm>'],
 ])('matches %s', async (_description, attributesXml) => {
   const { campus, signIn } = await createCasSignInServer({
