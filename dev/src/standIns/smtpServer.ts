@@ -14,6 +14,8 @@ interface SmtpOptions {
   port: number;
   /** Returns the SMTP reply code with which to refuse `address`, or undefined to accept it. */
   getRefusalCode?(address: string): number | undefined;
+  /** Makes the server require XOAUTH2 with this token. */
+  accessToken?: string;
 }
 
 export interface SmtpServer {
@@ -22,10 +24,19 @@ export interface SmtpServer {
   close(): Promise<void>;
 }
 
-export async function startSmtpServer({ port, getRefusalCode }: SmtpOptions): Promise<SmtpServer> {
+export async function startSmtpServer({
+  port,
+  getRefusalCode,
+  accessToken,
+}: SmtpOptions): Promise<SmtpServer> {
   const messages: ReceivedMessage[] = [];
   const server = new SMTPServer({
-    authOptional: true,
+    authOptional: !accessToken,
+    authMethods: ['XOAUTH2'],
+    onAuth(credentials, _session, callback): void {
+      if (credentials.accessToken === accessToken) callback(null, { user: credentials.username });
+      else callback(new Error('Invalid access token'));
+    },
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,

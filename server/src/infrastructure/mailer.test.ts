@@ -1,5 +1,27 @@
-import { expect, it } from 'vitest';
-import { classifyMailError } from './mailer';
+import { startSmtpServer } from '@sivitas/dev/standIns/smtpServer';
+import { Hono } from 'hono';
+import { expect, it, onTestFinished } from 'vitest';
+import { startLocalServer } from '../testing/localServer';
+import { classifyMailError, createSmtpMailer } from './mailer';
+
+it('authenticates with an access token from the OAuth token endpoint', async () => {
+  const smtpServer = await startSmtpServer({ port: 0, accessToken: 'access' });
+  onTestFinished(smtpServer.close);
+  const accessUrl = await startLocalServer(
+    new Hono().post('/', c => c.json({ access_token: 'access' })),
+  );
+  const user = 'sivitas@kampus.example';
+  const mailer = createSmtpMailer({
+    smtpUrl: smtpServer.smtpUrl,
+    mailFrom: user,
+    smtpOAuth: { user, accessUrl, clientId: 'id', clientSecret: 'secret', refreshToken: 'refresh' },
+  });
+  onTestFinished(mailer.close);
+
+  await mailer.sendMail({ to: 'ayu@kampus.example', subject: 'Halo', text: 'Halo' });
+
+  expect(smtpServer.messages).toMatchObject([{ subject: 'Halo' }]);
+});
 
 it.each([
   ['RCPT TO', '550 5.1.1 User unknown', 'rejected'],
