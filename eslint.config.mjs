@@ -98,6 +98,20 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['mobile/src/**/*.test.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "CallExpression[callee.name='expect'] > AwaitExpression[argument.callee.property.name=/^findBy/]",
+          message:
+            'A render can replace the element before the assertion. Use waitFor(() => expect(getBy...)).',
+        },
+      ],
+    },
+  },
   restrictImports(['contract/src/**/*.ts'], [forbidWorkspaces('server', 'mobile', 'dev', 'e2e')]),
   restrictImports(['server/src/**/*.ts'], [forbidWorkspaces('mobile', 'dev', 'e2e')]),
   appLayers.map(layer =>

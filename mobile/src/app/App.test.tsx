@@ -35,7 +35,9 @@ describe('the session', () => {
 
     await openLink(device, TERMS_LINK);
 
-    expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('Your session has ended. Sign in again.')).toBeOnTheScreen(),
+    );
   });
 
   it.each(['unauthenticated', 'inactive'])('removes the token and the cache on %s', async code => {
@@ -56,7 +58,7 @@ describe('without a connection', () => {
 
     await restartApp(device, { link: TERMS_LINK });
 
-    expect(await screen.findByText(term.name)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(term.name)).toBeOnTheScreen());
     expect(screen.getByText(/^Last loaded: /)).toBeOnTheScreen();
   });
 
@@ -74,7 +76,7 @@ describe('without a connection', () => {
 
     await openLink(device, TERMS_LINK);
 
-    expect(await screen.findByText(OFFLINE_BANNER)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen());
   });
 
   it('loads by itself once the server answers again', async () => {
@@ -87,7 +89,7 @@ describe('without a connection', () => {
 
     await renderApp({ member: admin, link: TERMS_LINK });
 
-    expect(await screen.findByText(term.name)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(term.name)).toBeOnTheScreen());
   });
 });
 
@@ -103,7 +105,7 @@ describe('when the server fails', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText(term.name)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(term.name)).toBeOnTheScreen());
   });
 
   it('keeps cached content beside the error', async () => {
@@ -121,7 +123,7 @@ describe('a deep link', () => {
   it('denies an admin screen to a student', async () => {
     await renderApp({ member: await insertMember(await createTestCampus()), link: TERMS_LINK });
 
-    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
   });
 
   it.each(['no/such/screen', 'admin/terms/form?termId=..%2Fme'])(
@@ -131,7 +133,7 @@ describe('a deep link', () => {
 
       await renderApp({ member: admin, link });
 
-      expect(await screen.findByTestId('screen-NotFound')).toBeOnTheScreen();
+      await waitFor(() => expect(screen.getByTestId('screen-NotFound')).toBeOnTheScreen());
     },
   );
 });
@@ -144,7 +146,7 @@ describe('storage', () => {
 
     await renderApp({ member: admin, device, link: TERMS_LINK });
 
-    expect(await screen.findByText(term.name)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(term.name)).toBeOnTheScreen());
   });
 
   it('opens on Retry after the encryption key was unavailable', async () => {
@@ -154,6 +156,6 @@ describe('storage', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByTestId('screen-SignIn')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByTestId('screen-SignIn')).toBeOnTheScreen());
   });
 });

@@ -1,4 +1,5 @@
 import nativeViewMethods from '@react-native/jest-preset/jest/MockNativeMethods';
+import { timeoutManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-safe-area-context', () => ({
@@ -10,6 +11,14 @@ jest.mock('react-native-safe-area-context', () => ({
 }));
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// A query's garbage collection timer outlives its test, and would keep the Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});
 
 beforeEach(() => {
   // Responses from the real server arrive between act() scopes.

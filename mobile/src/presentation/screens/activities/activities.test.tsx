@@ -43,8 +43,10 @@ describe('a member', () => {
 
     await pressButton('Register');
 
-    expect(await screen.findByText('This activity is full.')).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Join waitlist' })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('This activity is full.')).toBeOnTheScreen());
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'Join waitlist' })).toBeOnTheScreen(),
+    );
     expect((await memberA.api.get(path)).body.registrationStatus).toBe('registered');
   });
 
@@ -54,7 +56,7 @@ describe('a member', () => {
 
     await pressButton('Register');
 
-    expect(await screen.findByText('You’re registered')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('You’re registered')).toBeOnTheScreen());
   });
 
   it('frees a seat after confirmation', async () => {
@@ -65,7 +67,7 @@ describe('a member', () => {
 
     await pressButton('Cancel registration');
 
-    expect(await screen.findByText('1 seat left')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('1 seat left')).toBeOnTheScreen());
   });
 
   it('is promoted from the waitlist when the registrant withdraws', async () => {
@@ -79,7 +81,7 @@ describe('a member', () => {
     await registrant.api.delete(`${path}/registrations/me`);
     await restartApp(device, { link: `activities/${activity.id}` });
 
-    expect(await screen.findByText('You’re registered')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('You’re registered')).toBeOnTheScreen());
   });
 
   it('cannot register offline', async () => {
@@ -98,7 +100,7 @@ describe('a member', () => {
 
     await openActivity(registrant, await insertActivity(campus, { startAt: activity.startAt }));
 
-    expect(await screen.findByText('Overlaps your schedule')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Overlaps your schedule')).toBeOnTheScreen());
   });
 
   it('opens the calendar file', async () => {
@@ -128,13 +130,15 @@ describe('an organizer', () => {
   it('creates a draft that lasts two hours by default', async () => {
     await submitNewActivity(5);
 
-    expect(await screen.findByText('13.00 – 15.00 WIB · In 5 days')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('13.00 – 15.00 WIB · In 5 days')).toBeOnTheScreen(),
+    );
   });
 
   it('cannot choose a start in the past', async () => {
     await submitNewActivity(-1);
 
-    expect(await screen.findByText('Choose a time in the future.')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Choose a time in the future.')).toBeOnTheScreen());
   });
 
   it('is told the minimum capacity', async () => {
@@ -149,7 +153,9 @@ describe('an organizer', () => {
 
     await pressButton('Save changes');
 
-    expect(await screen.findByText('2 people have registered. Enter 2 or more.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('2 people have registered. Enter 2 or more.')).toBeOnTheScreen(),
+    );
   });
 
   it('keeps a change that was saved elsewhere while the form was open', async () => {
@@ -161,7 +167,7 @@ describe('an organizer', () => {
 
     await pressButton('Save changes');
 
-    expect(await screen.findByText('Aula Timur')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Aula Timur')).toBeOnTheScreen());
   });
 
   it('adds a poster', async () => {
@@ -174,7 +180,9 @@ describe('an organizer', () => {
 
     await pressButton('Save changes');
 
-    expect(await screen.findByRole('button', { name: 'View poster' })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: 'View poster' })).toBeOnTheScreen(),
+    );
   });
 
   it('duplicates an activity as a draft', async () => {
@@ -186,7 +194,7 @@ describe('an organizer', () => {
 
     await pressButton('Save draft');
 
-    expect(await screen.findByRole('button', { name: 'Publish' })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Publish' })).toBeOnTheScreen());
     expect(screen.getByRole('heading', { name: activity.title })).toBeOnTheScreen();
   });
 
@@ -210,6 +218,6 @@ describe('an organizer', () => {
 
     await pressControl('radio', 'Organizing');
 
-    expect(await screen.findByText('Only organizers can see this')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Only organizers can see this')).toBeOnTheScreen());
   });
 });

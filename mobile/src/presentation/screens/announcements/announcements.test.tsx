@@ -45,7 +45,7 @@ describe('announcements', () => {
 
     await pressButton('Post announcement');
 
-    expect(await screen.findByText('Emailed', {}, { timeout: 30_000 })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Emailed')).toBeOnTheScreen(), { timeout: 30_000 });
     for (const member of [lecturer, student]) {
       await waitFor(async () => {
         const { body } = await member.api.get('/announcements');
@@ -77,7 +77,7 @@ describe('announcements', () => {
 
     await pressButton('Mark all as read');
 
-    expect(await screen.findByText('You’re all caught up')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('You’re all caught up')).toBeOnTheScreen());
   });
 
   it('opens an announcement from the cached feed after an offline restart', async () => {
@@ -102,9 +102,9 @@ describe('announcements', () => {
 
     await pressButton('Post announcement');
 
-    expect(
-      await screen.findByRole('button', { name: /Basis Data A.*Open course/ }),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Basis Data A.*Open course/ })).toBeOnTheScreen(),
+    );
   });
 
   it('shows a correction as edited', async () => {
@@ -117,7 +117,7 @@ describe('announcements', () => {
 
     await pressButton('Save changes');
 
-    expect(await screen.findByText(/^Edited: /)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/^Edited: /)).toBeOnTheScreen());
     expect(screen.getByText('Ujian dimulai Selasa.')).toBeOnTheScreen();
   });
 
@@ -131,7 +131,7 @@ describe('announcements', () => {
 
     await pressButton('Withdraw announcement');
 
-    expect(await screen.findByText('No announcements yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No announcements yet')).toBeOnTheScreen());
   });
 
   it('denies the campus form to a student who follows its link', async () => {
@@ -139,7 +139,7 @@ describe('announcements', () => {
 
     await renderApp({ member: student, link: 'announcements/campus/form' });
 
-    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
   });
 });
 
@@ -157,7 +157,7 @@ describe('notifications', () => {
 
     await renderApp({ member: student, link: 'notifications' });
 
-    expect(await screen.findByText(/^Was: /)).toHaveTextContent('Was: Aula Timur');
+    await waitFor(() => expect(screen.getByText(/^Was: /)).toHaveTextContent('Was: Aula Timur'));
     expect(screen.getByText('Aula Barat')).toBeOnTheScreen();
   });
 
@@ -172,7 +172,9 @@ describe('notifications', () => {
 
     await pressButton(/Grades published/);
 
-    expect(await screen.findByRole('tab', { name: 'Grades', selected: true })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('tab', { name: 'Grades', selected: true })).toBeOnTheScreen(),
+    );
   });
 
   it('marks a pressed notification read', async () => {

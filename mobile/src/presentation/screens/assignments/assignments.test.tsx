@@ -6,7 +6,7 @@ import {
 } from '@sivitas/server/testing/courseworkFactories';
 import { getTimestamp, insertTaughtSection } from '@sivitas/server/testing/factories';
 import { createPdfFile } from '@sivitas/server/testing/files';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pickDateTime, pressButton, pressControl } from '@testing/interactions';
 import { createTestCampus, renderApp } from '@testing/renderApp';
 
@@ -40,9 +40,11 @@ describe('a student', () => {
     await attachPdf(device, 'Submit a file', 'jawaban.pdf');
     await pressButton('Submit');
 
-    expect(
-      await screen.findByRole('button', { name: /jawaban\.pdf.*Submitted late/ }),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(
+        screen.getByRole('button', { name: /jawaban\.pdf.*Submitted late/ }),
+      ).toBeOnTheScreen(),
+    );
   });
 
   it('replaces the file before the due date', async () => {
@@ -52,7 +54,9 @@ describe('a student', () => {
 
     await attachPdf(device, 'Replace file', 'revisi.pdf');
 
-    expect(await screen.findByRole('button', { name: /revisi\.pdf/ })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /revisi\.pdf/ })).toBeOnTheScreen(),
+    );
   });
 
   it('is not offered a replacement after the due date', async () => {
@@ -61,7 +65,7 @@ describe('a student', () => {
 
     await renderApp({ member: student, link });
 
-    expect(await screen.findByText(/can no longer be replaced/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/can no longer be replaced/)).toBeOnTheScreen());
     expect(screen.queryByRole('button', { name: 'Replace file' })).toBeNull();
   });
 
@@ -71,7 +75,7 @@ describe('a student', () => {
 
     await renderApp({ member: student, link: `${link}/students/${student.id}` });
 
-    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
   });
 });
 
@@ -85,7 +89,7 @@ describe('a lecturer', () => {
     await pickDateTime('Due date', { date: '2099-03-12', time: '17:00' });
     await pressButton('Create assignment');
 
-    expect(await screen.findByText('Due: 12 Mar 2099, 17.00 WIB')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Due: 12 Mar 2099, 17.00 WIB')).toBeOnTheScreen());
   });
 
   it('deletes an assignment without submissions', async () => {
@@ -97,7 +101,7 @@ describe('a lecturer', () => {
     await pressButton(/Delete assignment/);
     await pressButton('Delete');
 
-    expect(await screen.findByText('No assignments yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No assignments yet')).toBeOnTheScreen());
   });
 
   it('lists only the students who have not submitted', async () => {
@@ -107,7 +111,7 @@ describe('a lecturer', () => {
 
     await pressControl('radio', 'Not submitted (1)');
 
-    expect(await screen.findByText('Bagas Saputra')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Bagas Saputra')).toBeOnTheScreen());
     expect(screen.queryByText('Ayu Lestari')).toBeNull();
   });
 
@@ -124,7 +128,11 @@ describe('a lecturer', () => {
     await fillField('Score', '70');
     await pressButton('Save score');
 
-    expect(await screen.findByRole('button', { name: /Ayu Lestari.*85\.5$/ })).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: /Bagas Saputra.*70$/ })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Ayu Lestari.*85\.5$/ })).toBeOnTheScreen(),
+    );
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Bagas Saputra.*70$/ })).toBeOnTheScreen(),
+    );
   });
 });

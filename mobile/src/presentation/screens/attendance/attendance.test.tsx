@@ -82,7 +82,9 @@ describe('offline', () => {
 
     await pressButton(/Meeting 1/);
 
-    expect(await screen.findByRole('radio', { name: 'Ayu Lestari: Excused' })).toBeChecked();
+    await waitFor(() =>
+      expect(screen.getByRole('radio', { name: 'Ayu Lestari: Excused' })).toBeChecked(),
+    );
   });
 });
 
@@ -135,7 +137,9 @@ describe('a session', () => {
 
     await pressControl('radio', 'Ayu Lestari: Late');
 
-    expect(await screen.findByText(/only an admin can change attendance/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText(/only an admin can change attendance/)).toBeOnTheScreen(),
+    );
   });
 
   it('is read-only for the lecturer after 7 days', async () => {
@@ -151,7 +155,7 @@ describe('a session', () => {
 
     await pressButton('Take attendance today');
 
-    expect(await screen.findByText('Continue meeting 1')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Continue meeting 1')).toBeOnTheScreen());
   });
 });
 
@@ -168,7 +172,7 @@ describe('a rate under 75%', () => {
 
     await renderApp({ member: student, link });
 
-    expect(await screen.findByText(/Your attendance is under 75%/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/Your attendance is under 75%/)).toBeOnTheScreen());
   });
 
   it("appears in the lecturer's report", async () => {
@@ -178,7 +182,7 @@ describe('a rate under 75%', () => {
 
     await pressControl('radio', 'Under 75% (1)');
 
-    expect(await screen.findByText('Ayu Lestari')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Ayu Lestari')).toBeOnTheScreen());
     expect(screen.queryByText('Bagas Saputra')).toBeNull();
   });
 });

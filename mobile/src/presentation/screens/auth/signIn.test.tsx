@@ -1,5 +1,5 @@
 import { insertMember, insertTerm } from '@sivitas/server/testing/factories';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton } from '@testing/interactions';
 import { createTestCampus, renderApp, restartApp } from '@testing/renderApp';
 import { completeSignIn, signInInBrowser } from '@testing/signIn';
@@ -11,7 +11,7 @@ it('opens Home for a registered member', async () => {
 
   await completeSignIn(device, campus, member.email);
 
-  expect(await screen.findByTestId('screen-Home')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByTestId('screen-Home')).toBeOnTheScreen());
 });
 
 it('acceptance check 1: an unregistered user sees the message and no Home', async () => {
@@ -20,9 +20,11 @@ it('acceptance check 1: an unregistered user sees the message and no Home', asyn
 
   await completeSignIn(device, campus, 'tamu@kampus.example');
 
-  expect(
-    await screen.findByText('Your account is not registered; contact campus administration'),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(
+      screen.getByText('Your account is not registered; contact campus administration'),
+    ).toBeOnTheScreen(),
+  );
   expect(screen.queryByTestId('screen-Home')).toBeNull();
 });
 
@@ -48,7 +50,7 @@ it('completes the sign-in when the app was killed while the browser was open', a
 
   await restartApp(device, { link: callbackUrl.replace('sivitas://', '') });
 
-  expect(await screen.findByTestId('screen-Home')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByTestId('screen-Home')).toBeOnTheScreen());
 });
 
 it('opens a deep link after signing in', async () => {
@@ -59,7 +61,7 @@ it('opens a deep link after signing in', async () => {
 
   await completeSignIn(device, campus, admin.email);
 
-  expect(await screen.findByText(term.name)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(term.name)).toBeOnTheScreen());
 });
 
 it('shows an unknown domain under the field', async () => {
@@ -68,7 +70,7 @@ it('shows an unknown domain under the field', async () => {
   await fillField('Institution domain', 'unknown.example');
   await pressButton('Continue');
 
-  expect(await screen.findByText(/No institution uses Sivitas/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/No institution uses Sivitas/)).toBeOnTheScreen());
 });
 
 it('switches to Bahasa Indonesia', async () => {
@@ -76,5 +78,5 @@ it('switches to Bahasa Indonesia', async () => {
 
   await pressButton('Bahasa Indonesia');
 
-  expect(await screen.findByText('Gunakan akun kampus Anda.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Gunakan akun kampus Anda.')).toBeOnTheScreen());
 });

@@ -8,7 +8,7 @@ import {
   insertTaughtSection,
 } from '@sivitas/server/testing/factories';
 import { insertGradedSection } from '@sivitas/server/testing/gradeFactories';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { FakeDevice } from '@testing/fakeDevice';
 import { fillField, pickDateTime, pressButton } from '@testing/interactions';
 import { createTestCampus, renderApp, restartApp } from '@testing/renderApp';
@@ -57,7 +57,7 @@ it("acceptance check 2: the first section appears in its lecturer's course list"
   await screen.findByText('Section created');
 
   await restartApp(new FakeDevice(), { member: lecturer, link: 'courses' });
-  expect(await screen.findByText('IF2110 · Class A · 3 SKS')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('IF2110 · Class A · 3 SKS')).toBeOnTheScreen());
 });
 
 describe('a course', () => {
@@ -66,7 +66,7 @@ describe('a course', () => {
 
     await submitNewCourse({ credits: '7' });
 
-    expect(await screen.findByText('Enter 6 or less.')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Enter 6 or less.')).toBeOnTheScreen());
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Struktur Data');
   });
 
@@ -78,7 +78,9 @@ describe('a course', () => {
 
     await pressButton('Delete course');
 
-    expect(await screen.findByText('A course with sections cannot be deleted.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('A course with sections cannot be deleted.')).toBeOnTheScreen(),
+    );
   });
 });
 
@@ -91,7 +93,9 @@ describe('a section', () => {
     await pickDateTime('Ends', { time: '07:00' });
     await pressButton('Save changes');
 
-    expect(await screen.findByText('The end must be after the start.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('The end must be after the start.')).toBeOnTheScreen(),
+    );
   });
 
   it('saves a conflicting meeting once the warning is overridden', async () => {
@@ -105,7 +109,7 @@ describe('a section', () => {
 
     await pressButton('Save anyway');
 
-    expect(await screen.findByText('Changes saved')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Changes saved')).toBeOnTheScreen());
   });
 
   it('is deleted after a second confirmation that counts its posts', async () => {
@@ -119,7 +123,7 @@ describe('a section', () => {
 
     await pressButton('Delete everything');
 
-    expect(await screen.findByText('No sections yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No sections yet')).toBeOnTheScreen());
   });
 
   it('says why it cannot be deleted once it has grades', async () => {
@@ -129,7 +133,9 @@ describe('a section', () => {
 
     await requestSectionDeletion();
 
-    expect(await screen.findByText(/A section with grades cannot be deleted/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText(/A section with grades cannot be deleted/)).toBeOnTheScreen(),
+    );
   });
 });
 
@@ -146,7 +152,7 @@ describe('enrollments', () => {
 
     await pressButton(/Sutarno/);
 
-    expect(await screen.findByText(/section full/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/section full/)).toBeOnTheScreen());
   });
 
   it('enrolls a student once the warning that names the other section is overridden', async () => {
@@ -161,7 +167,7 @@ describe('enrollments', () => {
 
     await pressButton('Enroll anyway');
 
-    expect(await screen.findByText('Enrolled')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Enrolled')).toBeOnTheScreen());
   });
 
   it('removes a student after confirmation', async () => {
@@ -172,6 +178,6 @@ describe('enrollments', () => {
 
     await pressButton('Remove from section');
 
-    expect(await screen.findByText('No students yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No students yet')).toBeOnTheScreen());
   });
 });

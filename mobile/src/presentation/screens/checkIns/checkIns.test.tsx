@@ -78,7 +78,7 @@ describe('an organizer', () => {
 
     await tapAyu();
 
-    expect(await screen.findByRole('checkbox', { name: /pending/ })).toBeChecked();
+    await waitFor(() => expect(screen.getByRole('checkbox', { name: /pending/ })).toBeChecked());
   });
 
   it("gets one record when an offline tap repeats another organizer's check-in", async () => {
@@ -105,7 +105,7 @@ describe('an organizer', () => {
 
     await setOnline(device, true);
 
-    expect(await screen.findByText('1 check-in was not saved.')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('1 check-in was not saved.')).toBeOnTheScreen());
   });
 
   it('searches names without their punctuation', async () => {
@@ -146,7 +146,7 @@ describe('a registrant', () => {
 
     await seminar.openAs(seminar.registrant, '/registrants');
 
-    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
   });
 
   it('checks in by typing the code', async () => {
@@ -155,7 +155,7 @@ describe('a registrant', () => {
 
     await fillField('Six-digit code', (await seminar.getCheckInCode()).code);
 
-    expect(await screen.findByText('You’re checked in')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('You’re checked in')).toBeOnTheScreen());
   });
 
   it("checks in by opening the QR code's link", async () => {
@@ -164,7 +164,7 @@ describe('a registrant', () => {
 
     await seminar.openAs(seminar.registrant, `/check-in?code=${code}`);
 
-    expect(await screen.findByText('You’re checked in')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('You’re checked in')).toBeOnTheScreen());
   });
 
   it("is told that another activity's code is wrong", async () => {
@@ -174,7 +174,9 @@ describe('a registrant', () => {
 
     await fillField('Six-digit code', code);
 
-    expect(await screen.findByText('That code is wrong or has expired.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('That code is wrong or has expired.')).toBeOnTheScreen(),
+    );
   });
 
   it("opens a certificate's PDF from the activity history", async () => {

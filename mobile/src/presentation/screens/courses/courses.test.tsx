@@ -7,7 +7,7 @@ import {
   insertTaughtSection,
   insertTerm,
 } from '@sivitas/server/testing/factories';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { chooseDropdownOption, pressButton } from '@testing/interactions';
 import {
   createTestCampus,
@@ -40,7 +40,7 @@ describe('the course list', () => {
 
     await renderApp({ member, link: 'courses' });
 
-    expect(await screen.findByText('No courses this term.')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No courses this term.')).toBeOnTheScreen());
   });
 
   it('switches to a past term', async () => {
@@ -53,7 +53,7 @@ describe('the course list', () => {
 
     await chooseDropdownOption('Term', term.name);
 
-    expect(await screen.findByText('Kalkulus I')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Kalkulus I')).toBeOnTheScreen());
   });
 
   it('counts the assignments that are due', async () => {
@@ -62,7 +62,7 @@ describe('the course list', () => {
 
     await renderApp({ member: student, link: 'courses' });
 
-    expect(await screen.findByText('1 due')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('1 due')).toBeOnTheScreen());
   });
 });
 
@@ -73,7 +73,7 @@ describe('a course', () => {
 
     await pressButton(/Basis Data/);
 
-    expect(await screen.findByText(MEETING_TIME)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(MEETING_TIME)).toBeOnTheScreen());
   });
 
   it('shows the roster to its lecturer', async () => {
@@ -81,7 +81,7 @@ describe('a course', () => {
 
     await renderApp({ member: lecturer, link: `courses/${section.id}` });
 
-    expect(await screen.findByText('Ayu Lestari')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Ayu Lestari')).toBeOnTheScreen());
   });
 
   it('denies its deep link to a student of another section', async () => {
@@ -90,7 +90,7 @@ describe('a course', () => {
 
     await renderApp({ member: student, link: `courses/${section.id}` });
 
-    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
   });
 
   it('denies its deep link to a dropped student who has it cached', async () => {
@@ -102,7 +102,7 @@ describe('a course', () => {
 
     await openLink(device, `courses/${section.id}`);
 
-    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
   });
 });
 
@@ -113,7 +113,9 @@ describe('the timetable', () => {
 
     await pressButton(new RegExp(MEETING_TIME));
 
-    expect(await screen.findByRole('tab', { name: 'Overview', selected: true })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('tab', { name: 'Overview', selected: true })).toBeOnTheScreen(),
+    );
   });
 
   it('opens offline', async () => {
@@ -121,6 +123,8 @@ describe('the timetable', () => {
 
     await restartOffline(student, 'timetable');
 
-    expect(await screen.findByRole('button', { name: new RegExp(MEETING_TIME) })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: new RegExp(MEETING_TIME) })).toBeOnTheScreen(),
+    );
   });
 });

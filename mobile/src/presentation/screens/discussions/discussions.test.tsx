@@ -1,7 +1,4 @@
-import {
-  addPost,
-  insertSectionThread,
-} from '@sivitas/server/testing/discussionFactories';
+import { addPost, insertSectionThread } from '@sivitas/server/testing/discussionFactories';
 import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '@testing/interactions';
 import { createTestCampus, renderApp } from '@testing/renderApp';
@@ -42,7 +39,7 @@ it('shows a reply that arrives while the thread is open', async () => {
 
   await addPost(lecturer, thread.id, 'Periksa determinannya.');
 
-  expect(await screen.findByText('Periksa determinannya.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Periksa determinannya.')).toBeOnTheScreen());
 });
 
 it('marks a post as edited after its author changes it', async () => {
@@ -54,7 +51,7 @@ it('marks a post as edited after its author changes it', async () => {
   await fillField('Message', 'Kapan perlu dipecah?');
   await pressButton('Save changes');
 
-  expect(await screen.findByText(/· edited$/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText(/· edited$/)).toBeOnTheScreen());
   expect(screen.getByText('Kapan perlu dipecah?')).toBeOnTheScreen();
 });
 
@@ -66,7 +63,7 @@ it('shows "post removed" after the lecturer deletes a post', async () => {
   await pressButton(/Delete post/);
   await pressButton('Delete post');
 
-  expect(await screen.findByText('post removed')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('post removed')).toBeOnTheScreen());
 });
 
 it('replaces the composer with a notice after the lecturer locks the thread', async () => {
@@ -76,7 +73,9 @@ it('replaces the composer with a notice after the lecturer locks the thread', as
   await pressButton('More options');
   await pressButton(/Lock thread/);
 
-  expect(await screen.findByText('Locked. No new replies can be added.')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByText('Locked. No new replies can be added.')).toBeOnTheScreen(),
+  );
   expect(screen.queryByLabelText('Write a reply')).toBeNull();
 });
 
@@ -86,7 +85,7 @@ it('shows "(former member)" after the name of a deactivated author', async () =>
 
   await renderApp({ member: lecturer, link });
 
-  expect(await screen.findByText('Ayu Lestari (former member)')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Ayu Lestari (former member)')).toBeOnTheScreen());
 });
 
 it('links a web address in a post, and no other scheme', async () => {
@@ -105,7 +104,7 @@ it('disables Send and states the limit for a reply of 5,001 characters', async (
 
   await fillField('Write a reply', 'a'.repeat(5001));
 
-  expect(await screen.findByText('Use 5,000 characters or fewer.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Use 5,000 characters or fewer.')).toBeOnTheScreen());
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
@@ -115,5 +114,5 @@ it('loads the earlier replies of a long thread on request', async () => {
 
   await pressButton('2 earlier replies');
 
-  expect(await screen.findByText('Balasan 1')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Balasan 1')).toBeOnTheScreen());
 });

@@ -2,7 +2,7 @@ import nativeViewMethods from '@react-native/jest-preset/jest/MockNativeMethods'
 import { insertAssignment, submitFile } from '@sivitas/server/testing/courseworkFactories';
 import { insertEnrollment, insertMember } from '@sivitas/server/testing/factories';
 import { insertGradedSection } from '@sivitas/server/testing/gradeFactories';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fillField, pressButton } from '@testing/interactions';
 import {
   createTestCampus,
@@ -48,7 +48,7 @@ describe('publishing', () => {
 
     await pressButton('Publish');
 
-    expect(await screen.findByText(/weights must total 100%/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/weights must total 100%/)).toBeOnTheScreen());
   });
 
   it('acceptance check 5: shows the student 86 and A once 80 and 90 are published', async () => {
@@ -61,7 +61,7 @@ describe('publishing', () => {
     await screen.unmount();
     await openGradesTab(student, section);
 
-    expect(await screen.findByText('86')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('86')).toBeOnTheScreen());
     expect(screen.getByText('A')).toBeOnTheScreen();
   });
 
@@ -71,7 +71,9 @@ describe('publishing', () => {
 
     await pressButton('Publish');
 
-    expect(await screen.findByText('1 score is blank and will count as 0.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('1 score is blank and will count as 0.')).toBeOnTheScreen(),
+    );
   });
 
   it('is blocked by an unsaved score', async () => {
@@ -83,7 +85,7 @@ describe('publishing', () => {
 
     await pressButton('Publish');
 
-    expect(await screen.findByText('Save your scores first')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Save your scores first')).toBeOnTheScreen());
   });
 });
 
@@ -97,7 +99,7 @@ describe('the components form', () => {
     await pressButton('Save components');
     await screen.findByText('Components saved');
 
-    expect(await screen.findByText('Total 93.3%')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Total 93.3%')).toBeOnTheScreen());
     expect(await listSavedScores(fixture)).toEqual([80, 90]);
   });
 });
@@ -108,7 +110,7 @@ describe('the grade editor', () => {
 
     await renderApp({ member: student, link: getEditorLink(section) });
 
-    expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
   });
 
   it('saves 85,5 as 85.5 and leaves a score that changed elsewhere', async () => {
@@ -142,7 +144,7 @@ describe('the grade editor', () => {
 
     await pressButton('Save (1)');
 
-    expect(await screen.findByText('Ayu Lestari · UTS')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Ayu Lestari · UTS')).toBeOnTheScreen());
   });
 
   it('keeps a score typed offline, marked unsaved, after a restart', async () => {
@@ -155,7 +157,7 @@ describe('the grade editor', () => {
 
     await restartApp(device, { link: getEditorLink(fixture.section) });
 
-    expect(await screen.findByLabelText(SCORE_LABEL)).toHaveDisplayValue('77,25');
+    await waitFor(() => expect(screen.getByLabelText(SCORE_LABEL)).toHaveDisplayValue('77,25'));
     expect(screen.getByText('Unsaved')).toBeOnTheScreen();
   });
 
@@ -186,7 +188,9 @@ describe('the grade editor', () => {
     await pressButton(/Esai/);
     await screen.findByText(/1 score copied/);
 
-    expect(await screen.findByLabelText('UTS score of Bagas Saputra')).toHaveDisplayValue('92.5');
+    await waitFor(() =>
+      expect(screen.getByLabelText('UTS score of Bagas Saputra')).toHaveDisplayValue('92.5'),
+    );
     expect(screen.getByLabelText(SCORE_LABEL)).toHaveDisplayValue('80');
   });
 
@@ -219,7 +223,7 @@ describe("a student's grades", () => {
 
     await openGradesTab(student, section);
 
-    expect(await screen.findByText('Grades are not published yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Grades are not published yet')).toBeOnTheScreen());
   });
 
   it('open offline after a restart, together with the transcript', async () => {
@@ -231,6 +235,6 @@ describe("a student's grades", () => {
     await restartApp(device, { link: `courses/${section.id}?tab=grades` });
     await pressButton(/Transcript/);
 
-    expect(await screen.findByText('IPS 3.50')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('IPS 3.50')).toBeOnTheScreen());
   });
 });

@@ -20,7 +20,7 @@ it('opens a new group with its creator as the only member', async () => {
   await fillField('Group name', 'Klub Catur');
   await pressButton('Create group');
 
-  expect(await screen.findByText('Owner: Bagas Saputra')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Owner: Bagas Saputra')).toBeOnTheScreen());
   expect(screen.getByText('Group · 1 member')).toBeOnTheScreen();
 });
 
@@ -31,7 +31,7 @@ it('marks a member as invited after they are chosen', async () => {
 
   await pressButton(/Bagas Saputra/);
 
-  expect(await screen.findByText('Invited')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Invited')).toBeOnTheScreen());
 });
 
 it("opens the group after an invitee follows the group's link and accepts", async () => {
@@ -41,7 +41,7 @@ it("opens the group after an invitee follows the group's link and accepts", asyn
 
   await pressButton('Accept');
 
-  expect(await screen.findByText('Group · 3 members')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Group · 3 members')).toBeOnTheScreen());
 });
 
 it('deletes the invitation on Decline', async () => {
@@ -60,7 +60,7 @@ it("denies the group's link to a member who has no invitation", async () => {
 
   await renderApp({ member: nonMember, link });
 
-  expect(await screen.findByText('Access denied')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Access denied')).toBeOnTheScreen());
 });
 
 it('asks the owner to choose a new owner before leaving', async () => {
@@ -70,7 +70,7 @@ it('asks the owner to choose a new owner before leaving', async () => {
 
   await pressButton(/Leave group/);
 
-  expect(await screen.findByText('Choose a new owner first')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Choose a new owner first')).toBeOnTheScreen());
 });
 
 it('shows the new owner after a transfer', async () => {
@@ -81,7 +81,7 @@ it('shows the new owner after a transfer', async () => {
   await pressButton(/Make owner/);
   await pressButton('Make owner');
 
-  expect(await screen.findByText('Owner: Ayu Lestari')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Owner: Ayu Lestari')).toBeOnTheScreen());
 });
 
 it('lists a file after it is shared', async () => {
@@ -92,7 +92,9 @@ it('lists a file after it is shared', async () => {
   await pressButton('Share a file');
   await pressButton(/Choose a file/);
 
-  expect(await screen.findByRole('button', { name: 'Options for Notulen.pdf' })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: 'Options for Notulen.pdf' })).toBeOnTheScreen(),
+  );
 });
 
 describe('the stored cache', () => {

@@ -7,7 +7,7 @@ import {
   insertGroup,
   insertTaughtSection,
 } from '@sivitas/server/testing/factories';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton } from '@testing/interactions';
 import {
   createTestCampus,
@@ -48,7 +48,7 @@ it.each([
 
   await pressButton(cardName);
 
-  expect(await screen.findByTestId(`screen-${routeName}`)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByTestId(`screen-${routeName}`)).toBeOnTheScreen());
 });
 
 it('renders the cached Home before any response', async () => {

@@ -42,7 +42,7 @@ describe('adding a material', () => {
 
     await uploadFile(device, createPdfFile({ name: 'Transaksi_dan_indeks.pdf' }));
 
-    expect(await screen.findByText('Transaksi dan indeks')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Transaksi dan indeks')).toBeOnTheScreen());
   });
 
   it('acceptance check 11: a 25 MB file is rejected with a size message', async () => {
@@ -50,7 +50,9 @@ describe('adding a material', () => {
 
     await attachFile(device, createPdfFile({ name: 'Modul.pdf', sizeBytes: 25 * 1024 * 1024 }));
 
-    expect(await screen.findByText('Modul.pdf is 25 MB. The limit is 20 MB.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('Modul.pdf is 25 MB. The limit is 20 MB.')).toBeOnTheScreen(),
+    );
   });
 
   it('offers Settings when the camera permission is denied', async () => {
@@ -113,7 +115,9 @@ describe('an upload', () => {
 
     await uploadFile(device, { name: 'catatan.pdf', bytes: Buffer.from('plain text') });
 
-    expect(await screen.findByText('This type of file is not accepted here.')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByText('This type of file is not accepted here.')).toBeOnTheScreen(),
+    );
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 });
@@ -133,7 +137,7 @@ describe('an existing material', () => {
 
     await pressButton(/Model relasional.*KB/);
 
-    expect(await screen.findByLabelText('diagram.png')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('diagram.png')).toBeOnTheScreen());
   });
 
   it('is removed after confirmation', async () => {
@@ -143,6 +147,6 @@ describe('an existing material', () => {
     await pressButton(/Remove material/);
     await pressButton('Remove');
 
-    expect(await screen.findByText('No materials yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No materials yet')).toBeOnTheScreen());
   });
 });

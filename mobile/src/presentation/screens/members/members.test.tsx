@@ -27,7 +27,7 @@ describe('directory', () => {
     await fillField('Name, member number or unit', 'nuraini');
 
     await waitFor(() => expect(screen.queryByText('Dewi Anggraini')).not.toBeOnTheScreen());
-    expect(await screen.findByText("Siti Nur'aini")).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText("Siti Nur'aini")).toBeOnTheScreen());
   });
 
   it('filters by role', async () => {
@@ -36,7 +36,7 @@ describe('directory', () => {
 
     await pressControl('radio', 'Staff');
 
-    expect(await screen.findByText('Dewi Anggraini')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Dewi Anggraini')).toBeOnTheScreen());
     expect(screen.queryByText("Siti Nur'aini")).not.toBeOnTheScreen();
   });
 
@@ -45,7 +45,7 @@ describe('directory', () => {
 
     await renderApp({ member: await insertMember(campus), link: `members/${siti.id}` });
 
-    expect(await screen.findByText('Angkatan 2025')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Angkatan 2025')).toBeOnTheScreen());
     expect(screen.queryByText(siti.email)).not.toBeOnTheScreen();
   });
 
@@ -66,7 +66,9 @@ describe('member administration', () => {
 
     await submitNewMember();
 
-    expect(await screen.findByRole('button', { name: /Sutarno.*00123/ })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Sutarno.*00123/ })).toBeOnTheScreen(),
+    );
   });
 
   it.each([
@@ -91,7 +93,7 @@ describe('member administration', () => {
     await chooseDropdownOption('Role', 'Lecturer');
     await pressButton('Save changes');
 
-    expect(await screen.findByText(/The role cannot change/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/The role cannot change/)).toBeOnTheScreen());
   });
 
   it('deactivates a member after confirmation', async () => {
@@ -101,7 +103,7 @@ describe('member administration', () => {
     await pressButton(/Deactivate/);
     await pressButton('Deactivate');
 
-    expect(await screen.findByText('Former member')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Former member')).toBeOnTheScreen());
   });
 
   it('says why the last admin cannot be deactivated', async () => {
@@ -111,7 +113,7 @@ describe('member administration', () => {
     await pressButton(/Deactivate/);
     await pressButton('Deactivate');
 
-    expect(await screen.findByText(/at least one active admin/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText(/at least one active admin/)).toBeOnTheScreen());
   });
 
   it('resets sign-in after confirmation', async () => {
@@ -121,7 +123,7 @@ describe('member administration', () => {
     await pressButton(/Reset sign-in/);
     await pressButton('Reset sign-in');
 
-    expect(await screen.findByText('No campus account linked')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No campus account linked')).toBeOnTheScreen());
   });
 });
 
@@ -132,7 +134,9 @@ describe('Admin tab', () => {
 
     await renderApp({ member: await insertMember(campus, { role: 'admin' }), link: 'admin' });
 
-    expect(await screen.findByRole('button', { name: /Add members.*Start/ })).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.getByRole('button', { name: /Add members.*Start/ })).toBeOnTheScreen(),
+    );
   });
 
   it('shows the share of filled seats once a student is enrolled', async () => {
@@ -141,7 +145,7 @@ describe('Admin tab', () => {
 
     await renderApp({ member: admin, link: 'admin' });
 
-    expect(await screen.findByText('25%')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('25%')).toBeOnTheScreen());
   });
 
   it('shows who changed what in the audit log', async () => {
@@ -152,6 +156,6 @@ describe('Admin tab', () => {
     await pressButton(/Audit log/);
 
     const name = /Member changed by Dewi Anggraini.*Role: Student → Lecturer/;
-    expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByRole('button', { name })).toBeOnTheScreen());
   });
 });

@@ -77,7 +77,7 @@ it('acceptance check 8: an offline post shows "pending", then syncs with no dupl
   const { device, listSavedBodies } = await openThreadAsStudent();
   await setOnline(device, false);
   await sendReply();
-  expect(await screen.findByText('pending')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('pending')).toBeOnTheScreen());
 
   await setOnline(device, true);
 
@@ -112,7 +112,7 @@ it('queues an offline reply in a listed thread that was never opened', async () 
 
   await sendReply();
 
-  expect(await screen.findByText('pending')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('pending')).toBeOnTheScreen());
 });
 
 it('leaves one post when the response is lost and the app restarts', async () => {
@@ -149,7 +149,7 @@ it('keeps the reason and text of a post whose thread was locked, and syncs the n
 
   await setOnline(device, true);
 
-  expect(await screen.findByText('This thread is locked.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('This thread is locked.')).toBeOnTheScreen());
   expect(screen.getByText('Boleh susulan?')).toBeOnTheScreen();
   await waitFor(async () => expect(await listPostBodies(lecturer, thread.id)).toContain(REPLY));
 });
@@ -170,7 +170,7 @@ it('removes a refused post on Discard', async () => {
   await pressButton('Discard');
   await pressButton('Discard change');
 
-  expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Everything is sent')).toBeOnTheScreen());
 });
 
 it("keeps the queue through a 401 and sends it after the same member's next sign-in", async () => {
@@ -202,7 +202,7 @@ it('keeps a typed reply through a restart', async () => {
 
   await restartApp(device, { link: getThreadLink(thread) });
 
-  expect(await screen.findByLabelText('Write a reply')).toHaveDisplayValue(REPLY);
+  await waitFor(() => expect(screen.getByLabelText('Write a reply')).toHaveDisplayValue(REPLY));
 });
 
 // Phones hold this format. A change to the queue must migrate it, not edit it.
@@ -234,5 +234,6 @@ it('loads all five kinds of write from a stored version 1 queue', async () => {
     'Ayu Lestari: Late',
     'Sutarno: checked in',
   ];
-  for (const text of expectedTexts) expect(await screen.findByText(text)).toBeOnTheScreen();
+  for (const text of expectedTexts)
+    await waitFor(() => expect(screen.getByText(text)).toBeOnTheScreen());
 });

@@ -24,7 +24,7 @@ it('shows a bio after it is saved', async () => {
   await fillField('Bio', 'Suka bulu tangkis.');
   await pressButton('Save changes');
 
-  expect(await screen.findByText('Suka bulu tangkis.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Suka bulu tangkis.')).toBeOnTheScreen());
 });
 
 it('shows an error for a phone that is not a number', async () => {
@@ -34,7 +34,7 @@ it('shows an error for a phone that is not a number', async () => {
   await fillField('Phone', 'tidak ada');
   await pressButton('Save changes');
 
-  expect(await screen.findByText('Check this value.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Check this value.')).toBeOnTheScreen());
 });
 
 it('uploads a photo from the library', async () => {
@@ -78,7 +78,7 @@ it('switches the language', async () => {
 
   await pressControl('radio', 'Indonesia');
 
-  expect(await screen.findByRole('button', { name: 'Keluar' })).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Keluar' })).toBeOnTheScreen());
 });
 
 it('ends the session on the phone and the server at sign-out', async () => {
@@ -86,7 +86,7 @@ it('ends the session on the phone and the server at sign-out', async () => {
 
   await signOut();
 
-  expect(await screen.findByLabelText('Institution domain')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByLabelText('Institution domain')).toBeOnTheScreen());
   await waitFor(async () => expect((await member.api.get('/me')).status).toBe(401));
 });
 
@@ -118,7 +118,7 @@ describe('with an unsent write', () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText('1 change has not been sent')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('1 change has not been sent')).toBeOnTheScreen());
   });
 
   it('keeps the write on the phone after signing out', async () => {

@@ -1,5 +1,5 @@
 import { insertMember, insertTerm } from '@sivitas/server/testing/factories';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { fillField, pickDateTime, pressButton } from '@testing/interactions';
 import { createTestCampus, renderApp } from '@testing/renderApp';
 
@@ -20,7 +20,7 @@ it('lists a term after it is created', async () => {
 
   await submitNewTerm();
 
-  expect(await screen.findByText('30 Aug 2027 – 19 Dec 2027')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('30 Aug 2027 – 19 Dec 2027')).toBeOnTheScreen());
 });
 
 it('shows an error when the last day precedes the first', async () => {
@@ -28,7 +28,9 @@ it('shows an error when the last day precedes the first', async () => {
 
   await submitNewTerm({ endDate: '2027-08-29' });
 
-  expect(await screen.findByText('The end must be after the start.')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByText('The end must be after the start.')).toBeOnTheScreen(),
+  );
 });
 
 it("shows the server's duplicate error and keeps the typed name", async () => {
@@ -38,7 +40,7 @@ it("shows the server's duplicate error and keeps the typed name", async () => {
 
   await submitNewTerm({ name });
 
-  expect(await screen.findByText('This is already in use.')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('This is already in use.')).toBeOnTheScreen());
   expect(screen.getByLabelText('Name')).toHaveDisplayValue(name);
 });
 
@@ -49,7 +51,7 @@ it('asks before leaving a changed form', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.getByText('Discard your changes?')).toBeOnTheScreen());
 });
 
 it('activates a term after confirmation', async () => {
@@ -62,5 +64,7 @@ it('activates a term after confirmation', async () => {
   await pressButton(/Set as active/);
   await pressButton('Set as active');
 
-  expect(await screen.findByRole('button', { name: /Semester Pendek.*Active/ })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: /Semester Pendek.*Active/ })).toBeOnTheScreen(),
+  );
 });
