@@ -22,7 +22,8 @@ export function getCourseInitials(title: string): string {
 
 export function sortMeetings<Item extends Meeting>(meetings: Item[]): Item[] {
   return [...meetings].sort(
-    (first, second) => first.weekday - second.weekday || first.start.localeCompare(second.start),
+    (first, second) =>
+      first.weekday - second.weekday || toMinuteOfDay(first.start) - toMinuteOfDay(second.start),
   );
 }
 

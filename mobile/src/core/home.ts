@@ -81,7 +81,9 @@ export function listPendingTasks(
           assignment,
         })),
     )
-    .sort((first, second) => first.assignment.dueAt.localeCompare(second.assignment.dueAt));
+    .sort(
+      (first, second) => Date.parse(first.assignment.dueAt) - Date.parse(second.assignment.dueAt),
+    );
   const timestamp = now.toISOString();
 
   return [

@@ -1,6 +1,7 @@
-import { useId, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Pattern, Rect, Stop } from 'react-native-svg';
+import type { RectProps } from 'react-native-svg';
 import { brandColors } from '@presentation/theme';
 import { Column, type StackProps } from '../layout/Stack';
 
@@ -26,10 +27,21 @@ export function Hero({
   ...props
 }: StackProps & { motif?: Motif }): ReactNode {
   const id = useId();
+  // Android resolves a shape's percentages once, so a hero that resizes needs measured values.
+  const [size, setSize] = useState<Pick<RectProps, 'width' | 'height'>>({
+    width: '100%',
+    height: '100%',
+  });
   const { from, to } = brandColors.gradients[motif];
   return (
     <Column {...props} style={[{ overflow: 'hidden', backgroundColor: from }, style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
+      <View
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setSize({ width: layout.width, height: layout.height })
+        }
+      >
         <Svg width="100%" height="100%">
           <Defs>
             <Pattern
@@ -51,9 +63,9 @@ export function Hero({
               <Stop offset={1} stopColor={from} stopOpacity={0} />
             </LinearGradient>
           </Defs>
-          <Rect width="100%" height="100%" fill={to} />
-          <Rect width="100%" height="100%" fill={`url(#${id}motif)`} />
-          <Rect width="100%" height="100%" fill={`url(#${id}fade)`} />
+          <Rect {...size} fill={to} />
+          <Rect {...size} fill={`url(#${id}motif)`} />
+          <Rect {...size} fill={`url(#${id}fade)`} />
         </Svg>
       </View>
       {children}

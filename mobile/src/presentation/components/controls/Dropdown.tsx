@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
 import { Dropdown as ElementDropdown } from 'react-native-element-dropdown';
 import {
   createThemedStyles,
@@ -86,6 +87,8 @@ const useStyles = createThemedStyles(({ colors }) => {
     },
     menu: {
       ...box,
+      // The library adds Android's status bar height, which edge-to-edge coordinates already include.
+      top: -(StatusBar.currentHeight ?? 0),
       overflow: 'hidden',
       borderRadius: radius.button,
       borderColor: colors.border,

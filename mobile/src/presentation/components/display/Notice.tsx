@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useScreenReaderAnnouncement } from '@hooks/useScreenReaderAnnouncement';
 import { radius, sizes, useTheme, type Hue } from '@presentation/theme';
 import { Button } from '../controls/Button';
 import { Column, Row } from '../layout/Stack';
@@ -24,6 +25,7 @@ interface NoticeProps {
 export function Notice({ message, title, tone = 'info', icon, action }: NoticeProps): ReactNode {
   const appearance = appearanceByTone[tone];
   const { container, text } = useTheme().hues[appearance.hue];
+  useScreenReaderAnnouncement(tone === 'error' ? message : undefined);
   return (
     <Row
       role={tone === 'error' ? 'alert' : undefined}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { useScreenReaderAnnouncement } from '@hooks/useScreenReaderAnnouncement';
 import { useTheme } from '@presentation/theme';
 import { Touchable } from '../controls/Touchable';
 import { useInputStyles } from '../controls/Input';
@@ -33,12 +34,13 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactNode {
   const { colors } = useTheme();
+  useScreenReaderAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   return (
     <Column fill={fill} style={{ gap: 6 }}>
       <Text variant="label">{label}</Text>
       {children}
       {errorMessage ? (
-        <Text role="alert" aria-live="polite" variant="secondary" color={colors.danger}>
+        <Text role="alert" variant="secondary" color={colors.danger}>
           {errorMessage}
         </Text>
       ) : null}

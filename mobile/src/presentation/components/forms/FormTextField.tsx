@@ -1,11 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { parseDecimal } from '@sivitas/contract';
+import { useTranslation } from 'react-i18next';
 import { Input, type InputProps } from '../controls/Input';
 import { Field, type FormFieldProps } from './Field';
 
 type FormTextFieldProps<Values extends FieldValues, Output> = FormFieldProps<Values, Output> &
   Omit<InputProps, 'value' | 'onChangeText' | 'isInvalid' | 'ref'>;
+
+/** Props for a field whose return key focuses `nextName` and keeps the keyboard open. */
+export function getNextFieldProps<Values extends FieldValues>(
+  form: Pick<UseFormReturn<Values>, 'setFocus'>,
+  nextName: NoInfer<FieldPath<Values>>,
+): Pick<InputProps, 'returnKeyType' | 'submitBehavior' | 'onSubmitEditing'> {
+  return {
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => form.setFocus(nextName),
+  };
+}
 
 export function FormTextField<Values extends FieldValues, Output>({
   control,
@@ -48,6 +66,7 @@ export function FormNumberField<Values extends FieldValues, Output>({
   allowsDecimals,
   ...inputProps
 }: FormTextFieldProps<Values, Output> & { allowsDecimals?: boolean }): ReactNode {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [typedText, setTypedText] = useState('');
   const parseText = allowsDecimals ? parseDecimal : parseWholeNumber;
@@ -64,6 +83,10 @@ export function FormNumberField<Values extends FieldValues, Output>({
       <Input
         keyboardType={allowsDecimals ? 'decimal-pad' : 'number-pad'}
         returnKeyType="done"
+        // iOS shows a number pad's return key as a toolbar button, in English unless it has a label.
+        inputAccessoryViewButtonLabel={t(
+          inputProps.returnKeyType === 'next' ? 'common.actions.next' : 'common.actions.done',
+        )}
         {...inputProps}
         ref={field.ref}
         value={text}

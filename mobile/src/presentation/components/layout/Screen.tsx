@@ -1,11 +1,12 @@
 import { useIsFocused, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing, useTheme } from '@presentation/theme';
 import { BottomInsetContext, useBottomInset, useHasStatusBanner, useTopInset } from './insets';
 import { Column } from './Stack';
 import { StatusBanner } from './StatusBanner';
+import { useStatusBarStyle } from './useStatusBarStyle';
 
 interface FooterLayoutProps {
   /** The main action. It stays above the keyboard and the home indicator. */
@@ -52,6 +53,7 @@ export function Screen({
   const hasBanner = useHasStatusBanner();
   const isFocused = useIsFocused();
   const route = useRoute();
+  useStatusBarStyle(isDark || hasBanner || isImmersive ? 'light' : 'dark');
 
   return (
     <KeyboardAvoidingView
@@ -60,13 +62,9 @@ export function Screen({
       behavior="padding"
       // The keyboard covers the bottom inset that the content already leaves free.
       keyboardVerticalOffset={-bottom}
-      style={styles.screen}
+      // The second tap of a double tap must not navigate again during the transition.
+      style={[styles.screen, !isFocused && styles.unfocused]}
     >
-      {isFocused && (
-        <StatusBar
-          barStyle={isDark || hasBanner || isImmersive ? 'light-content' : 'dark-content'}
-        />
-      )}
       {hasBanner && <StatusBanner />}
       <View style={{ paddingTop: isImmersive ? 0 : topInset, backgroundColor: headerColor }}>
         {header}
@@ -78,6 +76,7 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  unfocused: { pointerEvents: 'none' },
   footer: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

@@ -3,6 +3,7 @@ import { ScrollView } from 'react-native';
 import { spacing, type Spacing } from '@presentation/theme';
 import { QueryFallback, StaleNotice, type QueryState } from '../states/QueryStatus';
 import type { SkeletonShape } from '../states/Skeleton';
+import { useFocusedInputScroll } from './useFocusedInputScroll';
 import { useScrollProps } from './useScrollProps';
 
 interface ScrollContentProps {
@@ -14,9 +15,11 @@ interface ScrollContentProps {
 
 export function ScrollContent({ query, gap = 'md', children }: ScrollContentProps): ReactNode {
   const { contentContainerStyle, ...scrollProps } = useScrollProps(query?.refetch);
+  const focusedInputScrollProps = useFocusedInputScroll();
   return (
     <ScrollView
       {...scrollProps}
+      {...focusedInputScrollProps}
       contentContainerStyle={[contentContainerStyle, { flexGrow: 1, gap: spacing[gap] }]}
     >
       {query && <StaleNotice query={query} />}

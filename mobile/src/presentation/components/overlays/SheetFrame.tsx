@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ComponentRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   BackHandler,
   KeyboardAvoidingView,
   Platform,
@@ -16,7 +17,7 @@ import { brandColors, createThemedStyles, radius, spacing } from '@presentation/
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Column, Row } from '../layout/Stack';
-import { useEntranceProgress } from './useEntranceProgress';
+import { ENTRANCE_DURATION_MS, useEntranceProgress } from './useEntranceProgress';
 
 export interface SheetProps {
   title: string;
@@ -62,7 +63,16 @@ export function SheetFrame({
   const panelStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * 240 }],
   }));
+  const panel = useRef<ComponentRef<typeof View>>(null);
   useDismissal(onClose);
+
+  // The control that opened the sheet is now hidden from screen readers, so their focus must move.
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (panel.current) AccessibilityInfo.sendAccessibilityEvent(panel.current, 'focus');
+    }, ENTRANCE_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <KeyboardAvoidingView
@@ -74,6 +84,7 @@ export function SheetFrame({
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
       </Animated.View>
       <Animated.View
+        ref={panel}
         role="dialog"
         aria-modal
         aria-label={title}

@@ -10,6 +10,7 @@ import {
   FormSwitchField,
   FormTextField,
   FormTimestampField,
+  getNextFieldProps,
   Notice,
   Row,
   type ValidatedForm,
@@ -63,6 +64,7 @@ export function ActivityFormFields({ form, hasRegistrants }: ActivityFormFieldsP
         name="title"
         label={t('activities.form.title')}
         autoCapitalize="words"
+        {...getNextFieldProps(form, 'place')}
       />
       <FormChoiceField
         control={control}
@@ -81,9 +83,7 @@ export function ActivityFormFields({ form, hasRegistrants }: ActivityFormFieldsP
         icon="map-marker-outline"
         label={t('activities.form.place')}
         autoCapitalize="words"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('capacity')}
+        {...getNextFieldProps(form, 'capacity')}
       />
       <FormNumberField
         control={control}
@@ -91,6 +91,7 @@ export function ActivityFormFields({ form, hasRegistrants }: ActivityFormFieldsP
         icon="seat-outline"
         label={t('activities.form.capacity')}
         placeholder={t('activities.seats.unlimited')}
+        {...getNextFieldProps(form, 'description')}
       />
       {hasRegistrants && <Notice message={t('activities.form.changeNotice')} />}
       <FormTextField

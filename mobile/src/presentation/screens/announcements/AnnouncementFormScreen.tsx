@@ -19,6 +19,7 @@ import {
   FormScreen,
   FormSwitchField,
   FormTextField,
+  getNextFieldProps,
   Notice,
   RefusalScreen,
   useValidatedForm,
@@ -57,9 +58,7 @@ function AnnouncementForm({ defaultValues, announcementId }: AnnouncementFormPro
         name="title"
         label={t('announcements.titleLabel')}
         autoCapitalize="sentences"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('body')}
+        {...getNextFieldProps(form, 'body')}
       />
       <FormTextField
         control={form.control}

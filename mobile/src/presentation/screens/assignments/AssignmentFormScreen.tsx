@@ -22,6 +22,7 @@ import {
   FormScreen,
   FormTextField,
   FormTimestampField,
+  getNextFieldProps,
   Notice,
   QueryFallbackScreen,
   RefusalScreen,
@@ -64,9 +65,7 @@ function AssignmentForm({
         name="title"
         label={t('assignments.title')}
         autoCapitalize="sentences"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('description')}
+        {...getNextFieldProps(form, 'description')}
       />
       <FormTextField
         control={control}

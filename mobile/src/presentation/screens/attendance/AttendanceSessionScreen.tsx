@@ -17,6 +17,7 @@ import { useRosterQuery, useSectionQuery } from '@hooks/courses/sectionQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useCampusDate } from '@hooks/useCampusDate';
 import { useFormatter } from '@hooks/useFormatter';
+import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
 import {
   Button,
   MissingRecordScreen,
@@ -102,6 +103,8 @@ function SessionRoster({ section, session, rosterQuery }: SessionRosterProps): R
   const { formatDate } = useFormatter();
   const { markStudents } = useAttendanceActions(section);
   const marksQuery = useMarksQuery(section.id, session);
+  // On a small phone, the totals and the footer would leave no room for matches above the keyboard.
+  const isKeyboardShown = useIsKeyboardShown();
   const [searchText, setSearchText] = useState('');
   const isEditable = canEditAttendance(useSession().member.role, session.date, useCampusDate());
 
@@ -129,16 +132,19 @@ function SessionRoster({ section, session, rosterQuery }: SessionRosterProps): R
           subtitle={joinDetails(formatDate(session.date, 'weekdayShort'), getSectionTitle(section))}
           actions={<SessionAction session={session} isEditable={isEditable} />}
         >
-          <StatusTotals
-            counts={
-              statuses ? countStatuses(students.map(({ id }) => statuses[id])) : session.counts
-            }
-          />
+          {!isKeyboardShown && (
+            <StatusTotals
+              counts={
+                statuses ? countStatuses(students.map(({ id }) => statuses[id])) : session.counts
+              }
+            />
+          )}
           <SessionNotice session={session} isEditable={isEditable} />
         </ScreenHeader>
       }
       footer={
         isEditable &&
+        !isKeyboardShown &&
         statuses && (
           <MarkRestButton
             unmarkedCount={unmarkedStudents.length}

@@ -9,6 +9,7 @@ import {
   FormNumberField,
   FormScreen,
   FormTextField,
+  getNextFieldProps,
   Row,
   useValidatedForm,
 } from '@presentation/components';
@@ -18,7 +19,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
   const navigation = useAppNavigation();
   const saveCourse = useSaveCourseMutation();
   const form = useValidatedForm(courseInputSchema, course ?? { title: '', code: '', unit: '' });
-  const { control, setFocus } = form;
+  const { control } = form;
 
   return (
     <FormScreen
@@ -36,8 +37,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
         name="title"
         label={t('catalog.course.title')}
         autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus('code')}
+        {...getNextFieldProps(form, 'code')}
       />
       <Row gap="md" align="flex-start">
         <FormTextField
@@ -48,8 +48,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
           hint={t('catalog.course.codeHint')}
           autoCapitalize="characters"
           autoCorrect={false}
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('credits')}
+          {...getNextFieldProps(form, 'credits')}
         />
         <FormNumberField
           fill
@@ -57,6 +56,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
           name="credits"
           label={t('catalog.course.credits')}
           hint={t('catalog.course.creditsHint')}
+          {...getNextFieldProps(form, 'unit')}
         />
       </Row>
       <FormTextField

@@ -15,6 +15,7 @@ import {
   FormNumberField,
   FormScreen,
   FormTextField,
+  getNextFieldProps,
   QueryFallbackScreen,
   Row,
   Screen,
@@ -101,8 +102,7 @@ function SectionForm({ terms, section, courseId = '' }: SectionFormProps): React
           hint={t('catalog.section.nameHint')}
           autoCapitalize="characters"
           autoCorrect={false}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('capacity')}
+          {...getNextFieldProps(form, 'capacity')}
         />
         <FormNumberField
           fill

@@ -3,7 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
 import { useDiscussionQueue } from '@hooks/discussions/useDiscussionQueue';
-import { FormScreen, FormTextField, useValidatedForm } from '@presentation/components';
+import {
+  FormScreen,
+  FormTextField,
+  getNextFieldProps,
+  useValidatedForm,
+} from '@presentation/components';
 
 const formSchema = threadInputSchema.pick({ title: true }).extend(postUpdateSchema.shape);
 
@@ -35,9 +40,7 @@ export function ThreadFormScreen({ route, navigation }: ScreenProps<'ThreadForm'
         label={t('discussions.title')}
         placeholder={t('discussions.titlePlaceholder')}
         autoCapitalize="sentences"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('body')}
+        {...getNextFieldProps(form, 'body')}
       />
       <FormTextField
         multiline

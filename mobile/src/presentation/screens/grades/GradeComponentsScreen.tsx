@@ -6,7 +6,7 @@ import {
   type GradeComponentsInput,
 } from '@sivitas/contract';
 import type { ReactNode } from 'react';
-import { useFieldArray, useWatch, type Control } from 'react-hook-form';
+import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { countScoredStudents, getGradebookTitle } from '@core/gradebook';
@@ -20,12 +20,14 @@ import {
   FormNumberField,
   FormScreen,
   FormTextField,
+  getNextFieldProps,
   IconButton,
   Notice,
   ProgressBar,
   Row,
   Text,
   useValidatedForm,
+  type ValidatedForm,
 } from '@presentation/components';
 import { spacing } from '@presentation/theme';
 import { WeightTotalBadge } from './GradeBadges';
@@ -39,14 +41,15 @@ const SUGGESTED_COMPONENTS = [
 ] as const;
 
 interface ComponentFieldsProps {
-  control: Control<GradeComponentsInput>;
+  form: ValidatedForm<GradeComponentsInput>;
   index: number;
   canRemove: boolean;
   onRemove(): void;
 }
 
-function ComponentFields({ control, index, canRemove, onRemove }: ComponentFieldsProps): ReactNode {
+function ComponentFields({ form, index, canRemove, onRemove }: ComponentFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { control } = form;
   const number = index + 1;
   return (
     <Row gap="sm" align="flex-start">
@@ -56,6 +59,7 @@ function ComponentFields({ control, index, canRemove, onRemove }: ComponentField
         name={`components.${index}.name`}
         label={t('grades.form.name', { number })}
         autoCapitalize="sentences"
+        {...getNextFieldProps(form, `components.${index}.weightPct`)}
       />
       <View style={styles.weight}>
         <FormNumberField
@@ -135,7 +139,7 @@ function ComponentsForm({ gradebook }: { gradebook: Gradebook }): ReactNode {
       {fields.map((field, index) => (
         <ComponentFields
           key={field.key}
-          control={control}
+          form={form}
           index={index}
           canRemove={!scoredComponents.some(({ id }) => id === field.id)}
           onRemove={() => remove(index)}

@@ -7,7 +7,6 @@ import {
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TextInputProps } from 'react-native';
 import type { ScreenProps } from '@core/routes';
 import { useMemberQuery, useSaveMemberMutation } from '@hooks/members/memberQueries';
 import {
@@ -16,6 +15,7 @@ import {
   FormScreen,
   FormSwitchField,
   FormTextField,
+  getNextFieldProps,
   Notice,
   useValidatedForm,
 } from '@presentation/components';
@@ -41,14 +41,6 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
   const { dirtyFields } = useFormState({ control });
   const isIdentifierEdited = dirtyFields.email || dirtyFields.memberNumber;
 
-  function getReturnKeyProps(nextField: 'memberNumber' | 'email' | 'unit'): TextInputProps {
-    return {
-      returnKeyType: 'next',
-      submitBehavior: 'submit',
-      onSubmitEditing: () => form.setFocus(nextField),
-    };
-  }
-
   return (
     <FormScreen
       title={t(member ? 'members.editTitle' : 'members.newTitle')}
@@ -64,7 +56,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
         hint={t('members.hints.fullName')}
         autoCapitalize="words"
         autoCorrect={false}
-        {...getReturnKeyProps('memberNumber')}
+        {...getNextFieldProps(form, 'memberNumber')}
       />
       <FormTextField
         control={control}
@@ -72,7 +64,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
         label={t('members.fields.memberNumber')}
         autoCapitalize="characters"
         autoCorrect={false}
-        {...getReturnKeyProps('email')}
+        {...getNextFieldProps(form, 'email')}
       />
       <FormTextField
         control={control}
@@ -81,7 +73,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
         keyboardType="email-address"
         autoCapitalize="none"
         autoCorrect={false}
-        {...getReturnKeyProps('unit')}
+        {...getNextFieldProps(form, 'unit')}
       />
       {member && isIdentifierEdited && (
         <Notice tone="warning" message={t('members.signInNotice')} />

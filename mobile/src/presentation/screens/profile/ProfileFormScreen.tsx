@@ -10,6 +10,7 @@ import {
   EditLoader,
   FormScreen,
   FormTextField,
+  getNextFieldProps,
   Notice,
   useValidatedForm,
 } from '@presentation/components';
@@ -51,6 +52,8 @@ function ProfileForm({ member: { phone, bio } }: { member: Member }): ReactNode 
         hint={t('profile.phoneHint')}
         keyboardType="phone-pad"
         autoComplete="tel"
+        inputAccessoryViewButtonLabel={t('common.actions.next')}
+        {...getNextFieldProps(form, 'bio')}
       />
       <FormTextField
         control={form.control}
