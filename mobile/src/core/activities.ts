@@ -1,5 +1,4 @@
 import {
-  activityUpdateSchema,
   countDaysBetween,
   getWeekStart,
   hasActivityEnded,
@@ -7,8 +6,6 @@ import {
   HOUR_MS,
   toCampusTime,
   type Activity,
-  type ActivityFields,
-  type ActivityUpdate,
 } from '@sivitas/contract';
 
 const NEARLY_FULL_FRACTION = 0.8;
@@ -48,12 +45,4 @@ export function calculateEndAt(
   const previousDurationMs = Date.parse(previous.endAt) - Date.parse(previous.startAt);
   const durationMs = previousDurationMs > 0 ? previousDurationMs : DEFAULT_DURATION_MS;
   return new Date(Date.parse(startAt) + durationMs).toISOString();
-}
-
-/** Sending only these keeps the changes that another organizer saved while the form was open. */
-export function pickChangedFields(initial: ActivityFields, edited: ActivityFields): ActivityUpdate {
-  const changes = Object.entries(edited).filter(
-    ([name, value]) => value !== Reflect.get(initial, name),
-  );
-  return activityUpdateSchema.parse(Object.fromEntries(changes));
 }

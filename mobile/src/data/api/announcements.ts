@@ -8,6 +8,7 @@ import type {
 } from '@sivitas/contract';
 import type { HttpClient } from '../http/httpClient';
 import type { PageRequest } from '../http/pagination';
+import { saveRecord, type SaveRequest } from '../http/saveRecord';
 
 export function listAnnouncements(
   http: HttpClient,
@@ -20,13 +21,11 @@ export function getAnnouncement(http: HttpClient, announcementId: string): Promi
   return http.get(`/announcements/${announcementId}`);
 }
 
-/** Posts the announcement when `announcementId` is undefined. */
 export function saveAnnouncement(
   http: HttpClient,
-  { announcementId, input }: { announcementId?: string; input: AnnouncementInput },
+  request: SaveRequest<AnnouncementInput>,
 ): Promise<Announcement> {
-  if (!announcementId) return http.post('/announcements', input);
-  return http.patch(`/announcements/${announcementId}`, { title: input.title, body: input.body });
+  return saveRecord(http, '/announcements', request);
 }
 
 export function withdrawAnnouncement(http: HttpClient, announcementId: string): Promise<void> {

@@ -2,12 +2,10 @@ import type { Assignment, AssignmentInput, Submission } from '@sivitas/contract'
 import type { LocalFile } from '@core/deviceServices';
 import type { HttpClient, TransferControls } from '../http/httpClient';
 import { fetchAllPages } from '../http/pagination';
+import type { SaveRequest } from '../http/saveRecord';
 
-export interface AssignmentSave {
+export interface AssignmentSave extends SaveRequest<AssignmentInput> {
   sectionId: string;
-  /** Undefined creates the assignment. */
-  assignmentId?: string;
-  input: AssignmentInput;
 }
 
 export interface SubmissionUpload extends TransferControls {
@@ -26,10 +24,10 @@ export function getAssignment(http: HttpClient, assignmentId: string): Promise<A
 
 export function saveAssignment(
   http: HttpClient,
-  { sectionId, assignmentId, input }: AssignmentSave,
+  { sectionId, id, input, changes }: AssignmentSave,
 ): Promise<Assignment> {
-  return assignmentId
-    ? http.patch(`/assignments/${assignmentId}`, input)
+  return id
+    ? http.patch(`/assignments/${id}`, changes)
     : http.post(`/sections/${sectionId}/assignments`, input);
 }
 

@@ -1,6 +1,7 @@
 import type { Course, CourseInput, CourseListQuery, CourseSection, Page } from '@sivitas/contract';
 import type { HttpClient } from '../http/httpClient';
 import type { PageRequest } from '../http/pagination';
+import { saveRecord, type SaveRequest } from '../http/saveRecord';
 
 export function listCourses(
   http: HttpClient,
@@ -21,12 +22,8 @@ export function listCourseSections(
   return http.get(`/courses/${courseId}/sections`, pageRequest);
 }
 
-/** Creates the course when `courseId` is undefined. */
-export function saveCourse(
-  http: HttpClient,
-  { courseId, input }: { courseId?: string; input: CourseInput },
-): Promise<Course> {
-  return courseId ? http.patch(`/courses/${courseId}`, input) : http.post('/courses', input);
+export function saveCourse(http: HttpClient, request: SaveRequest<CourseInput>): Promise<Course> {
+  return saveRecord(http, '/courses', request);
 }
 
 export function deleteCourse(http: HttpClient, courseId: string): Promise<void> {

@@ -10,6 +10,7 @@ import type {
 import type { LocalFile } from '@core/deviceServices';
 import type { HttpClient, TransferControls } from '../http/httpClient';
 import type { PageRequest } from '../http/pagination';
+import { saveRecord, type SaveRequest } from '../http/saveRecord';
 
 export function getOwnMember(http: HttpClient): Promise<Member> {
   return http.get('/me');
@@ -41,12 +42,8 @@ export function getMember(http: HttpClient, memberId: string): Promise<VisibleMe
   return http.get(`/members/${memberId}`);
 }
 
-/** Creates the member when `memberId` is undefined. */
-export function saveMember(
-  http: HttpClient,
-  { memberId, input }: { memberId?: string; input: MemberInput },
-): Promise<Member> {
-  return memberId ? http.patch(`/members/${memberId}`, input) : http.post('/members', input);
+export function saveMember(http: HttpClient, request: SaveRequest<MemberInput>): Promise<Member> {
+  return saveRecord(http, '/members', request);
 }
 
 export function setMemberActive(

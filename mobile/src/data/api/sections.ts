@@ -8,6 +8,7 @@ import type {
 } from '@sivitas/contract';
 import type { HttpClient } from '../http/httpClient';
 import { fetchAllPages } from '../http/pagination';
+import { saveRecord, type SaveRequest } from '../http/saveRecord';
 
 export function listOwnSections(http: HttpClient, termId: string): Promise<Section[]> {
   return fetchAllPages(pageRequest => http.get('/sections', { termId, ...pageRequest }));
@@ -28,12 +29,11 @@ export function listDueCounts(http: HttpClient): Promise<SectionDueCount[]> {
   return fetchAllPages(pageRequest => http.get('/me/due-counts', pageRequest));
 }
 
-/** Creates the section when `sectionId` is undefined. */
 export function saveSection(
   http: HttpClient,
-  { sectionId, input }: { sectionId?: string; input: SectionUpdate },
+  request: SaveRequest<SectionUpdate>,
 ): Promise<SectionDetail> {
-  return sectionId ? http.patch(`/sections/${sectionId}`, input) : http.post('/sections', input);
+  return saveRecord(http, '/sections', request);
 }
 
 export function deleteSection(

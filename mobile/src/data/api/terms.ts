@@ -1,6 +1,7 @@
 import type { Term, TermInput } from '@sivitas/contract';
 import type { HttpClient } from '../http/httpClient';
 import { fetchAllPages } from '../http/pagination';
+import { saveRecord, type SaveRequest } from '../http/saveRecord';
 
 export function listTerms(http: HttpClient): Promise<Term[]> {
   return fetchAllPages(pageRequest => http.get('/terms', pageRequest));
@@ -10,12 +11,8 @@ export function getTerm(http: HttpClient, termId: string): Promise<Term> {
   return http.get(`/terms/${termId}`);
 }
 
-/** Creates the term when `termId` is undefined. */
-export function saveTerm(
-  http: HttpClient,
-  { termId, input }: { termId?: string; input: TermInput },
-): Promise<Term> {
-  return termId ? http.patch(`/terms/${termId}`, input) : http.post('/terms', input);
+export function saveTerm(http: HttpClient, request: SaveRequest<TermInput>): Promise<Term> {
+  return saveRecord(http, '/terms', request);
 }
 
 export function activateTerm(http: HttpClient, termId: string): Promise<Term> {

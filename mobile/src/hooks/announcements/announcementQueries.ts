@@ -18,6 +18,7 @@ import {
   saveAnnouncement,
   withdrawAnnouncement,
 } from '@data/api/announcements';
+import type { SaveRequest } from '@data/http/saveRecord';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../api/useApiQuery';
 import { useIsOffline } from '../useAppStore';
@@ -67,7 +68,7 @@ export function useReadReceipt({ id, readAt }: Announcement): void {
 
 export function useSaveAnnouncementMutation(): ApiMutation<
   Announcement,
-  { announcementId?: string; input: AnnouncementInput }
+  SaveRequest<AnnouncementInput>
 > {
   return useApiMutation(saveAnnouncement, (queryClient, announcement) =>
     queryClient.setQueryData(['announcement', announcement.id], announcement),

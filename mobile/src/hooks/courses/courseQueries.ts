@@ -6,6 +6,7 @@ import {
   listCourseSections,
   saveCourse,
 } from '@data/api/courses';
+import type { SaveRequest } from '@data/http/saveRecord';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../api/useApiQuery';
 
@@ -32,10 +33,7 @@ export function useCourseSectionsQuery(courseId: string): PagedQuery<CourseSecti
   });
 }
 
-export function useSaveCourseMutation(): ApiMutation<
-  Course,
-  { courseId?: string; input: CourseInput }
-> {
+export function useSaveCourseMutation(): ApiMutation<Course, SaveRequest<CourseInput>> {
   return useApiMutation(saveCourse, (queryClient, course) =>
     queryClient.setQueryData(['course', course.id], course),
   );

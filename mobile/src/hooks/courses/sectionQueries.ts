@@ -14,6 +14,7 @@ import {
   listTermSections,
   saveSection,
 } from '@data/api/sections';
+import type { SaveRequest } from '@data/http/saveRecord';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../api/useApiQuery';
 import { useSession } from '../auth/useSession';
@@ -53,10 +54,7 @@ export function useDueCountsQuery(): ApiQuery<SectionDueCount[]> {
   return useApiQuery({ queryKey: ['dueCounts'], fetchData: isStudent ? listDueCounts : undefined });
 }
 
-export function useSaveSectionMutation(): ApiMutation<
-  SectionDetail,
-  { sectionId?: string; input: SectionUpdate }
-> {
+export function useSaveSectionMutation(): ApiMutation<SectionDetail, SaveRequest<SectionUpdate>> {
   return useApiMutation(saveSection);
 }
 

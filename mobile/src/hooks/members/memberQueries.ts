@@ -12,6 +12,7 @@ import {
   saveMember,
   setMemberActive,
 } from '@data/api/members';
+import type { SaveRequest } from '@data/http/saveRecord';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../api/useApiQuery';
 
@@ -30,10 +31,7 @@ export function useMemberQuery(memberId: string): ApiQuery<VisibleMember> {
   });
 }
 
-export function useSaveMemberMutation(): ApiMutation<
-  Member,
-  { memberId?: string; input: MemberInput }
-> {
+export function useSaveMemberMutation(): ApiMutation<Member, SaveRequest<MemberInput>> {
   return useApiMutation(saveMember);
 }
 

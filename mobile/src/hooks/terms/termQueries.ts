@@ -1,5 +1,6 @@
 import type { Term, TermInput } from '@sivitas/contract';
 import { activateTerm, getTerm, listTerms, saveTerm } from '@data/api/terms';
+import type { SaveRequest } from '@data/http/saveRecord';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, type ApiQuery } from '../api/useApiQuery';
 
@@ -12,7 +13,7 @@ export function useTermQuery(termId: string): ApiQuery<Term> {
   return useApiQuery({ queryKey: ['term', termId], fetchData: http => getTerm(http, termId) });
 }
 
-export function useSaveTermMutation(): ApiMutation<Term, { termId?: string; input: TermInput }> {
+export function useSaveTermMutation(): ApiMutation<Term, SaveRequest<TermInput>> {
   return useApiMutation(saveTerm);
 }
 

@@ -34,6 +34,7 @@ export * from './forms/FormChoiceFields';
 export * from './forms/FormDateFields';
 export * from './forms/FormScreen';
 export * from './forms/FormTextField';
+export * from './forms/pickChangedFields';
 export * from './forms/useValidatedForm';
 export * from './layout/FallbackScreens';
 export * from './layout/Headers';

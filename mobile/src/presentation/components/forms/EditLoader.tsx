@@ -14,6 +14,12 @@ interface EditLoaderProps<Data> {
  */
 export function EditLoader<Data>({ title, query, children }: EditLoaderProps<Data>): ReactNode {
   const [mountTimeMs] = useState(Date.now);
-  if (query.data !== undefined && query.dataUpdatedAt >= mountTimeMs) return children(query.data);
+  // The cache can drop the record while another screen covers the form, which must keep its input.
+  const [record, setRecord] = useState<Data>();
+  if (query.data !== undefined && query.dataUpdatedAt >= mountTimeMs && query.data !== record) {
+    setRecord(query.data);
+  }
+
+  if (record !== undefined) return children(record);
   return <QueryFallbackScreen title={title} query={query} skeleton="form" />;
 }

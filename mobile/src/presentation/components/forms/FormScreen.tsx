@@ -3,14 +3,17 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useTheme } from '@presentation/theme';
 import { Button } from '../controls/Button';
 import { OnlineButton } from '../controls/OnlineButton';
 import { Notice } from '../display/Notice';
+import { Text } from '../display/Text';
 import { ScreenHeader } from '../layout/Headers';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
 import { useToast } from '../overlays/ToastProvider';
 import { useConfirmation } from '../overlays/useConfirmation';
+import { pickChangedFields } from './pickChangedFields';
 import { useFormSubmit, type ValidatedForm } from './useValidatedForm';
 
 interface FormScreenProps<Values extends FieldValues, Output, Result> {
@@ -23,7 +26,8 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
   /** Defaults to "Changes saved". Null shows no toast. */
   successMessage?: string | null;
   worksOffline?: boolean;
-  onSubmit(values: Output): Promise<Result>;
+  /** An edit sends only `changes`, which keeps what someone else saved while the form was open. */
+  onSubmit(values: Output, changes: Partial<Output>): Promise<Result>;
   /**
    * Returns true if it has shown the failure itself, for example with `form.setError`. If it offers
    * to save anyway, it passes that request's result to `markSaved`.
@@ -35,7 +39,7 @@ interface FormScreenProps<Values extends FieldValues, Output, Result> {
 }
 
 /** Asks before the member leaves a screen that has unsaved changes. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+function useDiscardGuard(hasUnsavedChanges: boolean): void {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const showConfirmation = useConfirmation();
@@ -71,15 +75,18 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
 }: FormScreenProps<Values, Output, Result>): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const { colors } = useTheme();
   const { showSuccess } = useToast();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const [saved, setSaved] = useState<{ result: Result } | null>(null);
+  const hasFieldErrors = Object.keys(errors).some(name => name !== 'root');
   const SubmitButton = worksOffline ? Button : OnlineButton;
   useDiscardGuard(isDirty && !saved);
 
   const submitForm = useFormSubmit(form, async values => {
+    const changes = pickChangedFields(form.formState.defaultValues, values);
     try {
-      setSaved({ result: await onSubmit(values) });
+      setSaved({ result: await onSubmit(values, changes) });
     } catch (error) {
       if (!onFailure?.(error, result => setSaved({ result }))) throw error;
     }
@@ -101,6 +108,12 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
       footer={
         <>
           {errors.root?.message ? <Notice tone="error" message={errors.root.message} /> : null}
+          {/* The invalid field can be out of view, and only a text input can take the focus. */}
+          {hasFieldErrors && (
+            <Text variant="caption" align="center" color={colors.danger}>
+              {t('common.form.checkFields')}
+            </Text>
+          )}
           <SubmitButton
             label={submitLabel ?? t('common.actions.saveChanges')}
             isBusy={isSubmitting || saved !== null}

@@ -1,7 +1,11 @@
-import { canCreateActivities, type ActivityDetail } from '@sivitas/contract';
+import {
+  activityUpdateSchema,
+  canCreateActivities,
+  type ActivityDetail,
+  type ActivityUpdate,
+} from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { pickChangedFields } from '@core/activities';
 import { ApiError } from '@core/apiError';
 import type { ScreenProps } from '@core/routes';
 import {
@@ -47,8 +51,11 @@ function ActivityForm({ activity, source }: ActivityFormProps): ReactNode {
   );
   const form = useValidatedForm(createFormSchema(initialValues.startAt), initialValues);
 
-  async function saveActivity({ poster, ...fields }: ActivityFormValues): Promise<void> {
-    if (activity) await editActivity.mutateAsync(pickChangedFields(initialValues, fields));
+  async function saveActivity(
+    { poster, ...fields }: ActivityFormValues,
+    changes: ActivityUpdate,
+  ): Promise<void> {
+    if (activity) await editActivity.mutateAsync(activityUpdateSchema.parse(changes));
     else
       await createActivity.mutateAsync({ ...fields, id: activityId, sourceActivityId: source?.id });
     if (initialValues.poster && !poster) await removePoster.mutateAsync(activityId);

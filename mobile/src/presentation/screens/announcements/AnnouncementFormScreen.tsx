@@ -49,7 +49,9 @@ function AnnouncementForm({ defaultValues, announcementId }: AnnouncementFormPro
       submitLabel={isNew ? t('announcements.post') : undefined}
       successMessage={isNew ? t('announcements.posted') : undefined}
       form={form}
-      onSubmit={input => saveAnnouncement.mutateAsync({ announcementId, input })}
+      onSubmit={(input, changes) =>
+        saveAnnouncement.mutateAsync({ id: announcementId, input, changes })
+      }
       onSaved={isNew ? openPosted : undefined}
     >
       <Notice icon="account-multiple-outline" message={t(`announcements.audiences.${scope}`)} />

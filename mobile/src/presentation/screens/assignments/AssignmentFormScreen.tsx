@@ -56,8 +56,8 @@ function AssignmentForm({
       submitLabel={assignment ? undefined : t('assignments.create')}
       successMessage={assignment ? undefined : t('assignments.created')}
       form={form}
-      onSubmit={input =>
-        saveAssignment.mutateAsync({ sectionId: section.id, assignmentId: assignment?.id, input })
+      onSubmit={(input, changes) =>
+        saveAssignment.mutateAsync({ sectionId: section.id, id: assignment?.id, input, changes })
       }
     >
       <FormTextField

@@ -1,4 +1,9 @@
-import { submissionUpdateSchema, type MemberSummary, type Submission } from '@sivitas/contract';
+import {
+  submissionUpdateSchema,
+  type MemberSummary,
+  type Submission,
+  type SubmissionUpdate,
+} from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { findNextUnscored, joinRosterWithSubmissions } from '@core/assignments';
@@ -39,6 +44,11 @@ function ScoreForm({
   const { t } = useTranslation();
   const scoreSubmission = useScoreSubmissionMutation(assignment.sectionId);
   const form = useValidatedForm(submissionUpdateSchema, { score: submission.score });
+
+  // The form starts from a cached score, so an unchanged one may be outdated and is not sent.
+  async function saveScore({ score }: Partial<SubmissionUpdate>): Promise<void> {
+    if (score !== undefined) await scoreSubmission.mutateAsync({ id: submission.id, score });
+  }
   return (
     <FormScreen
       title={t('assignments.submission')}
@@ -46,7 +56,7 @@ function ScoreForm({
       submitLabel={t(onShowNext ? 'assignments.saveAndNext' : 'assignments.saveScore')}
       successMessage={t('assignments.scoreSaved')}
       form={form}
-      onSubmit={({ score }) => scoreSubmission.mutateAsync({ id: submission.id, score })}
+      onSubmit={(_values, changes) => saveScore(changes)}
       onSaved={onShowNext}
     >
       <RowCard>

@@ -27,7 +27,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
       submitLabel={course ? undefined : t('catalog.course.create')}
       successMessage={course ? undefined : t('catalog.course.created')}
       form={form}
-      onSubmit={input => saveCourse.mutateAsync({ courseId: course?.id, input })}
+      onSubmit={(input, changes) => saveCourse.mutateAsync({ id: course?.id, input, changes })}
       onSaved={({ id }) =>
         course ? navigation.goBack() : navigation.replace('CourseSections', { courseId: id })
       }

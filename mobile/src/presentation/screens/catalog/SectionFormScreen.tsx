@@ -1,6 +1,7 @@
 import {
   sectionInputSchema,
   type SectionDetail,
+  type SectionInput,
   type SectionUpdate,
   type Term,
 } from '@sivitas/contract';
@@ -16,6 +17,7 @@ import {
   FormScreen,
   FormTextField,
   getNextFieldProps,
+  pickChangedFields,
   QueryFallbackScreen,
   Row,
   Screen,
@@ -48,14 +50,18 @@ function SectionForm({ terms, section, courseId = '' }: SectionFormProps): React
   );
   const { control } = form;
 
-  function saveSection(input: SectionUpdate): Promise<SectionDetail> {
-    return saveMutation.mutateAsync({ sectionId: section?.id, input });
+  function saveSection(input: SectionInput, changes: SectionUpdate): Promise<SectionDetail> {
+    return saveMutation.mutateAsync({ id: section?.id, input, changes });
   }
 
   function offerOverride(error: unknown, markSaved: (saved: SectionDetail) => void): boolean {
     const conflicts = getScheduleConflicts(error);
     if (!conflicts) return false;
-    const input = { ...sectionInputSchema.parse(form.getValues()), overrideConflict: true };
+    const input = sectionInputSchema.parse(form.getValues());
+    const changes = {
+      ...pickChangedFields(form.formState.defaultValues, input),
+      overrideConflict: true,
+    };
     showConfirmation({
       icon: 'calendar-alert-outline',
       tone: 'warning',
@@ -64,7 +70,7 @@ function SectionForm({ terms, section, courseId = '' }: SectionFormProps): React
       details: <ScheduleConflictList conflicts={conflicts} showsStudentCount />,
       action: {
         label: t('catalog.section.saveAnyway'),
-        onConfirm: () => saveSection(input).then(markSaved),
+        onConfirm: () => saveSection(input, changes).then(markSaved),
       },
       cancelLabel: t('common.form.keepEditing'),
     });

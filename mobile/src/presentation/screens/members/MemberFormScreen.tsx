@@ -47,7 +47,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
       submitLabel={member ? undefined : t('members.create')}
       successMessage={member ? undefined : t('members.created')}
       form={form}
-      onSubmit={input => saveMember.mutateAsync({ memberId: member?.id, input })}
+      onSubmit={(input, changes) => saveMember.mutateAsync({ id: member?.id, input, changes })}
     >
       <FormTextField
         control={control}

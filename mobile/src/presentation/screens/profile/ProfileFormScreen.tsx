@@ -42,7 +42,7 @@ function ProfileForm({ member: { phone, bio } }: { member: Member }): ReactNode 
     <FormScreen
       title={t('profile.edit')}
       form={form}
-      onSubmit={update => updateProfile.mutateAsync(update)}
+      onSubmit={(_values, changes) => updateProfile.mutateAsync(changes)}
     >
       <PhotoEditor />
       <FormTextField

@@ -29,7 +29,7 @@ function TermForm({ term }: { term?: Term }): ReactNode {
       submitLabel={term ? undefined : t('terms.create')}
       successMessage={term ? undefined : t('terms.created')}
       form={form}
-      onSubmit={input => saveTerm.mutateAsync({ termId: term?.id, input })}
+      onSubmit={(input, changes) => saveTerm.mutateAsync({ id: term?.id, input, changes })}
     >
       <FormTextField
         control={control}
