@@ -7,6 +7,7 @@ import { createQueryClient, shouldPersistQuery } from '@hooks/api/queryClient';
 import { useMemberSync } from '@hooks/auth/useMemberSync';
 import { SessionContext } from '@hooks/auth/useSession';
 import { usePendingWriteSync } from '@hooks/pendingWrites/usePendingWriteSync';
+import { useReadReceiptSync } from '@hooks/readReceipts/useReadReceiptSync';
 import { FormatterContext } from '@hooks/useFormatter';
 import { useLanguage } from '@hooks/useLanguage';
 import { useServices } from '@hooks/useServices';
@@ -16,6 +17,7 @@ import { createQueryPersister } from '@store/queryPersister';
 function BackgroundSync(): ReactNode {
   useMemberSync();
   usePendingWriteSync();
+  useReadReceiptSync();
   return null;
 }
 

@@ -6,7 +6,14 @@ import type { KeyValueStorage } from '@core/deviceServices';
  * Each slice has its own storage key and format version, so that damage to one cannot affect
  * another. Raising a version requires a tested redux-persist `migrate` for that key.
  */
-const versionByKey = { session: 1, preferences: 1, pendingWrites: 1, drafts: 1, queryCache: 1 };
+const versionByKey = {
+  session: 1,
+  preferences: 1,
+  pendingWrites: 1,
+  readReceipts: 1,
+  drafts: 1,
+  queryCache: 1,
+};
 
 export interface PersistenceOptions {
   storage: KeyValueStorage;

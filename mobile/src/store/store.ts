@@ -7,12 +7,14 @@ import { pendingWritesSlice, type PendingWritesState } from './pendingWritesSlic
 import { persistSlice, type PersistenceOptions } from './persistence';
 import { preferencesSlice, type PreferencesState } from './preferencesSlice';
 import { queryCacheSlice, type QueryCacheState } from './queryCacheSlice';
+import { readReceiptsSlice, type ReadReceiptsState } from './readReceiptsSlice';
 import { sessionSlice, type SessionState } from './sessionSlice';
 
 export interface RootState {
   session: SessionState;
   preferences: PreferencesState;
   pendingWrites: PendingWritesState;
+  readReceipts: ReadReceiptsState;
   drafts: DraftsState;
   queryCache: QueryCacheState;
   deviceStatus: DeviceStatusState;
@@ -32,6 +34,7 @@ export function openStore(
     session: persistSlice(sessionSlice, options),
     preferences: persistSlice(preferencesSlice, options),
     pendingWrites: persistSlice(pendingWritesSlice, options),
+    readReceipts: persistSlice(readReceiptsSlice, options),
     drafts: persistSlice(draftsSlice, options),
     queryCache: persistSlice(queryCacheSlice, options),
     deviceStatus: deviceStatusSlice.reducer,

@@ -6,13 +6,11 @@ import type {
   ListFilter,
 } from '@sivitas/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { isAccessRefusal } from '@core/apiError';
 import {
   getAnnouncement,
   getEmailDelivery,
   listAnnouncements,
-  markAnnouncementRead,
   markFeedRead,
   retryEmailDelivery,
   saveAnnouncement,
@@ -21,7 +19,6 @@ import {
 import type { SaveRequest } from '@data/http/saveRecord';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from '../api/useApiQuery';
-import { useIsOffline } from '../useAppStore';
 import { findCachedAnnouncement } from './announcementCache';
 
 const DELIVERY_POLL_INTERVAL_MS = 3000;
@@ -55,15 +52,6 @@ export function useCachedAnnouncementQuery(
   if (query.data || isAccessRefusal(query.error)) return query;
   const cached = findCachedAnnouncement(queryClient, announcementId);
   return cached ? { ...cached, error: query.error, refetch: query.refetch } : query;
-}
-
-/** Offline, this waits for the connection. After a failure the announcement stays unread. */
-export function useReadReceipt({ id, readAt }: Announcement): void {
-  const isOffline = useIsOffline();
-  const { mutate } = useApiMutation(markAnnouncementRead);
-  useEffect(() => {
-    if (readAt === null && !isOffline) mutate(id);
-  }, [id, isOffline, mutate, readAt]);
 }
 
 export function useSaveAnnouncementMutation(): ApiMutation<

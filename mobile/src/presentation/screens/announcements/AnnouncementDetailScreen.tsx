@@ -1,13 +1,11 @@
 import type { Announcement } from '@sivitas/contract';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
-import {
-  useCachedAnnouncementQuery,
-  useReadReceipt,
-} from '@hooks/announcements/announcementQueries';
+import { useCachedAnnouncementQuery } from '@hooks/announcements/announcementQueries';
 import { useSession } from '@hooks/auth/useSession';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useAppDispatch } from '@hooks/useAppStore';
 import { useFormatter } from '@hooks/useFormatter';
 import {
   Avatar,
@@ -24,6 +22,7 @@ import {
   ScreenHeader,
   Text,
 } from '@presentation/components';
+import { addReadReceipt } from '@store/readReceiptsSlice';
 import { AnnouncementMenuButton } from './AnnouncementMenuButton';
 import { AnnouncementSource } from './AnnouncementSource';
 import { EmailDeliveryCard } from './EmailDeliveryCard';
@@ -63,8 +62,12 @@ function AnnouncementContent({ announcement }: { announcement: Announcement }): 
   const { formatDateTime, timezoneLabel } = useFormatter();
   const { member } = useSession();
   const authorName = useAuthorName(announcement);
-  const { id, title, body, author, createdAt, editedAt, sendEmail } = announcement;
-  useReadReceipt(announcement);
+  const { id, title, body, author, createdAt, editedAt, sendEmail, readAt } = announcement;
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    if (readAt === null) dispatch(addReadReceipt({ kind: 'announcement', id }));
+  }, [dispatch, id, readAt]);
 
   return (
     <>

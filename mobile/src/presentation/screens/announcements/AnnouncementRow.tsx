@@ -24,7 +24,7 @@ export function AnnouncementRow({
 }: AnnouncementRowProps): ReactNode {
   const navigation = useAppNavigation();
   const authorName = useAuthorName(announcement);
-  const { id, title, body, createdAt, readAt } = announcement;
+  const { id, title, body } = announcement;
   return (
     <AnnouncementSource announcement={announcement}>
       {source => (
@@ -32,8 +32,7 @@ export function AnnouncementRow({
           {...source}
           label={showsAuthor ? authorName : source.label}
           title={title}
-          createdAt={createdAt}
-          isUnread={readAt === null}
+          item={announcement}
           onPress={() => navigation.navigate('AnnouncementDetail', { announcementId: id })}
         >
           {!isCompact && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsUnread } from '@hooks/readReceipts/useIsUnread';
 import { useFormatter } from '@hooks/useFormatter';
 import { useNow } from '@hooks/useNow';
 import { Column, IconTile, Row, Text, Touchable, type IconName } from '@presentation/components';
@@ -12,8 +13,7 @@ interface InboxRowProps {
   /** The source or the kind of the item, shown above its title. */
   label: string;
   title: string;
-  createdAt: string;
-  isUnread: boolean;
+  item: { id: string; createdAt: string; readAt: string | null };
   onPress(): void;
   children?: ReactNode;
 }
@@ -24,8 +24,7 @@ export function InboxRow({
   hue,
   label,
   title,
-  createdAt,
-  isUnread,
+  item,
   onPress,
   children,
 }: InboxRowProps): ReactNode {
@@ -33,6 +32,7 @@ export function InboxRow({
   const { colors, hues } = useTheme();
   const { formatRelativeDay } = useFormatter();
   const now = useNow();
+  const isUnread = useIsUnread(item);
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
       <IconTile icon={icon} hue={hue} />
@@ -43,7 +43,7 @@ export function InboxRow({
           </Text>
           <Row gap="sm">
             <Text variant="caption" maxFontSizeMultiplier={1.3}>
-              {formatRelativeDay(createdAt, now)}
+              {formatRelativeDay(item.createdAt, now)}
             </Text>
             {isUnread && (
               <View

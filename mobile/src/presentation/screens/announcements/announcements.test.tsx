@@ -95,6 +95,24 @@ describe('announcements', () => {
     expect(within(detail).getByText(body)).toBeOnTheScreen();
   });
 
+  it('marks an announcement that was opened offline as read after a restart online', async () => {
+    const { admin, student } = await createMembers();
+    const { id, body } = await postAnnouncement(admin);
+    const device = await renderApp({ member: student, link: 'announcements' });
+    await screen.findByText(body);
+    await setOnline(device, false);
+    await pressButton(/Jadwal UTS/);
+    await waitUntilStored(device, 'isSent');
+    await restartApp(device);
+
+    await setOnline(device, true);
+
+    await waitFor(async () => {
+      const response = await student.api.get(`/announcements/${id}`);
+      expect(response.body.readAt).toEqual(expect.any(String));
+    });
+  });
+
   it("posts to a section from the course's tab", async () => {
     const { lecturer, section } = await createMembers();
     await renderApp({ member: lecturer, link: `courses/${section.id}?tab=announcements` });

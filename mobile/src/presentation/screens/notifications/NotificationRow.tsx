@@ -73,8 +73,7 @@ export function NotificationRow({
       {...appearanceByType[notification.type]}
       label={t(`notifications.types.${notification.type}`)}
       title={getTitle(notification)}
-      createdAt={notification.createdAt}
-      isUnread={notification.readAt === null}
+      item={notification}
       onPress={onPress}
     >
       {message ? (

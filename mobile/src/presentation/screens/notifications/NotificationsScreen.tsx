@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
 import {
   useMarkAllNotificationsReadMutation,
-  useMarkNotificationReadMutation,
   useNotificationsQuery,
 } from '@hooks/notifications/notificationQueries';
+import { useAppDispatch } from '@hooks/useAppStore';
 import {
   Button,
   LinkedText,
@@ -16,6 +16,7 @@ import {
   SheetFrame,
   useSheet,
 } from '@presentation/components';
+import { addReadReceipt } from '@store/readReceiptsSlice';
 import { MarkAllReadButton } from '../announcements/MarkAllReadButton';
 import { NotificationRow } from './NotificationRow';
 
@@ -24,7 +25,7 @@ type ActivityMessage = Extract<Notification, { type: 'activity_message' }>;
 export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>): ReactNode {
   const { t } = useTranslation();
   const query = useNotificationsQuery();
-  const markRead = useMarkNotificationReadMutation();
+  const dispatch = useAppDispatch();
   const markAllRead = useMarkAllNotificationsReadMutation();
   const openSheet = useSheet();
 
@@ -44,8 +45,8 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
   }
 
   function openNotification(notification: Notification): void {
-    // If this fails, the notification keeps its unread mark.
-    if (notification.readAt === null) markRead.mutate(notification.id);
+    const { id, readAt } = notification;
+    if (readAt === null) dispatch(addReadReceipt({ kind: 'notification', id }));
     switch (notification.type) {
       case 'activity_message':
         return showMessage(notification);
