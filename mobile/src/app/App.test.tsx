@@ -29,6 +29,21 @@ async function launchWithCachedTerm() {
 }
 
 describe('the session', () => {
+  it("removes a member's cached email address when the admin is demoted", async () => {
+    const campus = await createTestCampus();
+    const admin = await insertMember(campus, { role: 'admin' });
+    const otherAdmin = await insertMember(campus, { role: 'admin' });
+    const device = await renderApp({ member: admin, link: `members/${otherAdmin.id}` });
+    await waitUntilStored(device, otherAdmin.email);
+    await otherAdmin.api.patch(`/members/${admin.id}`, { role: 'lecturer' });
+
+    await restartApp(device);
+
+    await waitFor(() =>
+      expect([...device.storage.values()].join()).not.toContain(otherAdmin.email),
+    );
+  });
+
   it('returns to Sign-in on a 401', async () => {
     const { admin, device } = await launchWithCachedTerm();
     await admin.api.delete('/auth/session');

@@ -25,6 +25,8 @@ export async function sendAttendanceSession(
 ): Promise<void> {
   const { sectionId } = payload;
   const saved = await createSession(http, { id, ...payload });
+  // Home hides its attendance task only while this write is in the queue.
+  void queryClient.invalidateQueries({ queryKey: ['home'] });
   queryClient.setQueryData<StatusByStudentId>(
     getMarksKey(sectionId, id),
     statuses => statuses ?? {},

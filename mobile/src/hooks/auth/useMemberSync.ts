@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { getOwnMember, updateProfile } from '@data/api/members';
 import { updateSessionMember } from '@store/sessionSlice';
 import { useEffect } from 'react';
@@ -8,6 +8,7 @@ import { useServices } from '../useServices';
 /** Keeps the session's member current, and the member's email language equal to the app's. */
 export function useMemberSync(): void {
   const { http, store } = useServices();
+  const queryClient = useQueryClient();
   const language = useLanguage();
 
   const { data: member } = useQuery({
@@ -21,6 +22,10 @@ export function useMemberSync(): void {
   });
 
   useEffect(() => {
-    if (member) store.dispatch(updateSessionMember(member));
-  }, [member, store]);
+    if (!member) return;
+    const hasRoleChanged = member.role !== store.getState().session.current?.member.role;
+    store.dispatch(updateSessionMember(member));
+    // The cache can hold records that only the previous role may read.
+    if (hasRoleChanged) void queryClient.resetQueries();
+  }, [member, queryClient, store]);
 }

@@ -10,12 +10,12 @@ export interface TermSelection {
   selectTerm(termId: string): void;
 }
 
-/** Follows the active term until the member selects one. */
+/** Follows the active term, or else the latest, until the member selects one. */
 export function useTermSelection(): TermSelection {
   const termsQuery = useTermsQuery();
   const [selectedId, setSelectedId] = useState<string>();
-  const term = termsQuery.data?.find(({ id, isActive }) =>
-    selectedId ? id === selectedId : isActive,
-  );
+  const terms = termsQuery.data ?? [];
+  const term =
+    terms.find(({ id }) => id === selectedId) ?? terms.find(({ isActive }) => isActive) ?? terms[0];
   return { termsQuery, term, selectTerm: setSelectedId };
 }

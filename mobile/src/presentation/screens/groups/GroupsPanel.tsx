@@ -1,4 +1,4 @@
-import type { Group, GroupListQuery, ListFilter } from '@sivitas/contract';
+import type { Group } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@hooks/auth/useSession';
@@ -42,7 +42,9 @@ export function GroupsPanel(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAdmin = useSession().member.role === 'admin';
-  const [filter, setFilter] = useState<ListFilter<GroupListQuery>>({ view: 'mine' });
+  const [view, setView] = useState<(typeof GROUP_VIEWS)[number]>('mine');
+  const [searchText, setSearchText] = useState('');
+  const filter = { view, query: view === 'all' && searchText ? searchText : undefined };
   const groupsQuery = useGroupsQuery(filter);
   const { data: invitations = [], refetch: refetchInvitations } = useInvitationsQuery();
   const openGroupForm = (): void => navigation.navigate('GroupForm', {});
@@ -59,20 +61,15 @@ export function GroupsPanel(): ReactNode {
       {isAdmin && (
         <FilterChips
           choices={GROUP_VIEWS.map(value => ({ value, label: t(`groups.views.${value}`) }))}
-          value={filter.view}
-          onChange={view => setFilter({ view })}
+          value={view}
+          onChange={setView}
         />
       )}
       <SectionHeading
-        title={t(`groups.views.${filter.view}`)}
+        title={t(`groups.views.${view}`)}
         action={{ icon: 'plus', label: t('groups.newGroup'), onPress: openGroupForm }}
       />
-      {filter.view === 'all' && (
-        <SearchField
-          placeholder={t('groups.name')}
-          onSearch={query => setFilter({ view: 'all', query })}
-        />
-      )}
+      {view === 'all' && <SearchField placeholder={t('groups.name')} onSearch={setSearchText} />}
     </Column>
   );
 
