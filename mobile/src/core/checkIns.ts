@@ -1,5 +1,4 @@
-import type { MemberSummary, Registrant } from '@sivitas/contract';
-import { matchesSearch } from './names';
+import type { Registrant } from '@sivitas/contract';
 import type { PendingWrite } from './pendingWrites';
 
 export type CheckInWrite = PendingWrite<'checkIn'>;
@@ -57,15 +56,5 @@ export function sortByName(registrants: Registrant[]): Registrant[] {
   const collator = new Intl.Collator('id');
   return [...registrants].sort((first, second) =>
     collator.compare(first.member.fullName, second.member.fullName),
-  );
-}
-
-export function searchByMember<Entry extends { member: MemberSummary }>(
-  entries: Entry[],
-  query: string,
-): Entry[] {
-  if (query === '') return entries;
-  return entries.filter(({ member }) =>
-    matchesSearch(`${member.fullName} ${member.memberNumber}`, query),
   );
 }

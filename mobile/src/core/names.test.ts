@@ -1,4 +1,4 @@
-import { getGivenName, getInitials, matchesSearch } from './names';
+import { getGivenName, getInitials, matchesMemberSearch } from './names';
 
 const names = [
   ['Sutarno', 'S', 'Sutarno'],
@@ -16,6 +16,8 @@ it.each(names)('getGivenName(%s) skips titles', (fullName, _initials, expectedNa
   expect(getGivenName(fullName)).toBe(expectedName);
 });
 
-it('matchesSearch ignores case, accents, punctuation and word order', () => {
-  expect(matchesSearch("Renée Nur'aini", 'NURAINI renee')).toBe(true);
+it('matchesMemberSearch ignores case, accents, punctuation and word order', () => {
+  expect(
+    matchesMemberSearch({ fullName: "Renée Nur'aini", memberNumber: '00123' }, 'NURAINI renee'),
+  ).toBe(true);
 });

@@ -1,3 +1,5 @@
+import type { MemberSummary } from '@sivitas/contract';
+
 // Titles before a name end in a period (Prof., Dr., Ir., Hj.). I and Ni are Balinese prefixes.
 const TITLE_PATTERN = /\.$|^(prof|dr|drs|dra|ir|hj)$/i;
 const PREFIX_PATTERN = /^(i|ni)$/i;
@@ -27,8 +29,12 @@ function normalizeSearchText(text: string): string {
 }
 
 /** Filters a list on the phone, ignoring case, accents and punctuation as the directory does. */
-export function matchesSearch(text: string, query: string): boolean {
-  const normalizedText = normalizeSearchText(text);
+export function matchesMemberSearch(
+  { fullName, memberNumber }: Pick<MemberSummary, 'fullName' | 'memberNumber'>,
+  query: string,
+): boolean {
+  if (query === '') return true;
+  const normalizedText = normalizeSearchText(`${fullName} ${memberNumber}`);
   return normalizeSearchText(query)
     .split(/\s+/)
     .every(word => normalizedText.includes(word));

@@ -16,11 +16,13 @@ import type { HttpClient, RemoteFile } from '../http/httpClient';
 import { fetchAllPages } from '../http/pagination';
 
 export function listRegistrants(http: HttpClient, activityId: string): Promise<Registrant[]> {
-  return fetchAllPages(page => http.get(`/activities/${activityId}/registrations`, page));
+  return fetchAllPages(pageRequest =>
+    http.get(`/activities/${activityId}/registrations`, pageRequest),
+  );
 }
 
 export function listWaitlist(http: HttpClient, activityId: string): Promise<WaitlistEntry[]> {
-  return fetchAllPages(page => http.get(`/activities/${activityId}/waitlist`, page));
+  return fetchAllPages(pageRequest => http.get(`/activities/${activityId}/waitlist`, pageRequest));
 }
 
 export function getRegistrantWorkbook({ id, title }: Activity, language: Language): RemoteFile {
@@ -32,7 +34,7 @@ export function getRegistrantWorkbook({ id, title }: Activity, language: Languag
 }
 
 export function listMessages(http: HttpClient, activityId: string): Promise<RegistrantMessage[]> {
-  return fetchAllPages(page => http.get(`/activities/${activityId}/messages`, page));
+  return fetchAllPages(pageRequest => http.get(`/activities/${activityId}/messages`, pageRequest));
 }
 
 export function sendMessage(
@@ -68,5 +70,5 @@ export function getCertificate(http: HttpClient, activityId: string): Promise<Ce
 }
 
 export function listActivityHistory(http: HttpClient): Promise<ActivityHistoryEntry[]> {
-  return fetchAllPages(page => http.get('/me/activity-history', page));
+  return fetchAllPages(pageRequest => http.get('/me/activity-history', pageRequest));
 }

@@ -1,12 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
-import { createThemedStyles, radius, spacing, useTheme } from '@presentation/theme';
+import { View } from 'react-native';
+import { createThemedStyles, radius, spacing } from '@presentation/theme';
 import { Button } from '../controls/Button';
 import { Column } from '../layout/Stack';
 import { useScrollProps } from '../layout/useScrollProps';
 import { QueryFallback, StaleNotice, useIsStale, type QueryState } from '../states/QueryStatus';
+import { Spinner } from '../states/Spinner';
 import { StateView, type StateViewProps } from '../states/StateView';
 
 interface ListQueryState extends QueryState {
@@ -40,9 +41,8 @@ interface QueryListProps<Item> {
 
 function NextPageStatus({ query }: { query: ListQueryState }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
+    return <Spinner />;
   }
   if (!query.isFetchNextPageError) return null;
   return (

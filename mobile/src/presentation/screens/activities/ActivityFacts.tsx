@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@hooks/auth/useSession';
 import { useAppNavigation } from '@hooks/useAppNavigation';
+import { useCampusDate } from '@hooks/useCampusDate';
 import { useFormatter } from '@hooks/useFormatter';
-import { useNow } from '@hooks/useNow';
 import {
   Avatar,
   Column,
@@ -18,6 +18,7 @@ import {
   type ListRowProps,
 } from '@presentation/components';
 import { joinDetails } from '@shared/formatter';
+import { describeMemberName } from '@shared/memberNames';
 import { appearanceByCategory } from './appearance';
 import { describeDates, describeTimes } from './descriptions';
 
@@ -57,11 +58,7 @@ function OrganizerFact({ activity }: { activity: ActivityDetail }): ReactNode {
     <Touchable onPress={openOrganizers}>
       <Fact
         leading={<Avatar member={organizer} size={TILE_SIZE} />}
-        title={
-          organizer.active
-            ? organizer.fullName
-            : `${organizer.fullName} ${t('common.formerMember')}`
-        }
+        title={describeMemberName(t, organizer)}
         subtitle={joinDetails(
           t('activities.organizers.organizer'),
           count > 0 ? t('activities.organizers.coOrganizers', { count }) : organizer.unit,
@@ -73,8 +70,8 @@ function OrganizerFact({ activity }: { activity: ActivityDetail }): ReactNode {
 }
 
 function describeCountdown(t: TFunction, dayCount: number): string | undefined {
-  if (dayCount === 0) return t('activities.detail.today');
-  if (dayCount === 1) return t('activities.detail.tomorrow');
+  if (dayCount === 0) return t('common.time.today');
+  if (dayCount === 1) return t('common.time.tomorrow');
   return dayCount > 1 ? t('common.time.inDays', { dayCount }) : undefined;
 }
 
@@ -82,7 +79,7 @@ export function ActivityFacts({ activity }: { activity: ActivityDetail }): React
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { timezone } = useSession().institution;
-  const today = toCampusTime(useNow(), timezone).date;
+  const today = useCampusDate();
   const dayCount = countDaysBetween(today, toCampusTime(activity.startAt, timezone).date);
   const countdown = activity.status !== 'cancelled' && describeCountdown(t, dayCount);
   const { hue } = appearanceByCategory[activity.category];

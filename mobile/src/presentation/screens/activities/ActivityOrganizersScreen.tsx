@@ -1,7 +1,6 @@
 import type { ActivityDetail, MemberSummary } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import type { ScreenProps } from '@core/routes';
 import {
   useActivityQuery,
@@ -25,8 +24,6 @@ import {
   TitledBlock,
   useConfirmation,
 } from '@presentation/components';
-import { useTheme } from '@presentation/theme';
-import { describeFailure } from '@shared/failureMessages';
 import { joinDetails } from '@shared/formatter';
 
 function CoOrganizerPicker({
@@ -37,30 +34,20 @@ function CoOrganizerPicker({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const addCoOrganizer = useAddCoOrganizerMutation(activity.id);
 
   function renderStatus({ id }: MemberSummary): ReactNode {
-    if ([activity.organizer, ...activity.coOrganizers].some(member => member.id === id)) {
-      return <Badge hue="green" icon="check" label={t('activities.organizers.added')} />;
-    }
-    const isAdding = addCoOrganizer.isPending && addCoOrganizer.variables === id;
-    return (
-      isAdding && <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-    );
+    const isAdded = [activity.organizer, ...activity.coOrganizers].some(member => member.id === id);
+    return isAdded && <Badge hue="green" icon="check" label={t('activities.organizers.added')} />;
   }
 
   return (
     <MemberPickerSheet
       title={t('activities.organizers.add')}
       renderStatus={renderStatus}
-      onSelect={member => addCoOrganizer.mutate(member.id)}
+      onSelect={member => addCoOrganizer.mutateAsync(member.id)}
       onClose={onClose}
-    >
-      {addCoOrganizer.error && (
-        <Notice tone="error" message={describeFailure(t, addCoOrganizer.error)} />
-      )}
-    </MemberPickerSheet>
+    />
   );
 }
 

@@ -22,11 +22,11 @@ import {
   ScreenHeader,
   Text,
 } from '@presentation/components';
+import { describeMemberName } from '@shared/memberNames';
 import { addReadReceipt } from '@store/readReceiptsSlice';
 import { AnnouncementMenuButton } from './AnnouncementMenuButton';
 import { AnnouncementSource } from './AnnouncementSource';
 import { EmailDeliveryCard } from './EmailDeliveryCard';
-import { useAuthorName } from './useAuthorName';
 
 const LONG_TITLE_LENGTH = 50;
 
@@ -61,7 +61,7 @@ function AnnouncementContent({ announcement }: { announcement: Announcement }): 
   const { t } = useTranslation();
   const { formatDateTime, timezoneLabel } = useFormatter();
   const { member } = useSession();
-  const authorName = useAuthorName(announcement);
+  const authorName = describeMemberName(t, announcement.author);
   const { id, title, body, author, createdAt, editedAt, sendEmail, readAt } = announcement;
   const dispatch = useAppDispatch();
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWithdrawAnnouncementMutation } from '@hooks/announcements/announcementQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { IconButton, useConfirmation, useMenu } from '@presentation/components';
+import { MenuButton, useConfirmation, useMenu } from '@presentation/components';
 
 export function AnnouncementMenuButton({
   announcement,
@@ -58,5 +58,5 @@ export function AnnouncementMenuButton({
     });
   }
 
-  return <IconButton icon="dots-horizontal" label={t('common.actions.more')} onPress={openMenu} />;
+  return <MenuButton onPress={openMenu} />;
 }

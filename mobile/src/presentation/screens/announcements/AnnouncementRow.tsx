@@ -1,10 +1,11 @@
 import type { Announcement } from '@sivitas/contract';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { Text } from '@presentation/components';
+import { describeMemberName } from '@shared/memberNames';
 import { AnnouncementSource } from './AnnouncementSource';
 import { InboxRow } from './InboxRow';
-import { useAuthorName } from './useAuthorName';
 
 /** More than two lines hold. It keeps a screen reader from reading the whole body of each row. */
 const EXCERPT_LENGTH = 200;
@@ -22,8 +23,9 @@ export function AnnouncementRow({
   isCompact,
   showsAuthor,
 }: AnnouncementRowProps): ReactNode {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const authorName = useAuthorName(announcement);
+  const authorName = describeMemberName(t, announcement.author);
   const { id, title, body } = announcement;
   return (
     <AnnouncementSource announcement={announcement}>

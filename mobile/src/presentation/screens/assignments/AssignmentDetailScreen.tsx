@@ -10,7 +10,7 @@ import {
 import { useSectionQuery } from '@hooks/courses/sectionQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import {
-  IconButton,
+  MenuButton,
   MissingRecordScreen,
   Screen,
   ScreenHeader,
@@ -63,9 +63,7 @@ function AssignmentMenuButton({ assignment }: { assignment: Assignment }): React
     });
   }
 
-  return (
-    <IconButton icon="dots-horizontal" label={t('common.actions.more')} onPress={showOptions} />
-  );
+  return <MenuButton onPress={showOptions} />;
 }
 
 export function AssignmentDetailScreen({ route }: ScreenProps<'AssignmentDetail'>): ReactNode {

@@ -30,7 +30,7 @@ export function AssignmentSummary({ section, assignment }: AssignmentProps): Rea
             </Text>
           </Column>
         </Row>
-        {description ? <LinkedText selectable>{description}</LinkedText> : null}
+        {description ? <LinkedText>{description}</LinkedText> : null}
         <ClassProgress section={section} assignment={assignment} />
       </Card>
     </>

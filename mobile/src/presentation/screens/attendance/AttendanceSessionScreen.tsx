@@ -8,7 +8,7 @@ import {
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { applyPendingMarks, countStatuses, type NumberedSession } from '@core/attendance';
-import { getSectionTitle, matchesSearch } from '@core/names';
+import { getSectionTitle, matchesMemberSearch } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { useAttendanceSessions, useMarksQuery } from '@hooks/attendance/attendanceQueries';
 import { useAttendanceActions } from '@hooks/attendance/useAttendanceActions';
@@ -30,6 +30,7 @@ import {
   type QueryState,
 } from '@presentation/components';
 import { joinDetails } from '@shared/formatter';
+import { RefusedWritesNotice } from '../pendingWrites/RefusedWritesNotice';
 import { MarkRow } from './MarkRow';
 import { SessionMenuButton } from './SessionMenuButton';
 import { StatusTotals } from './StatusTotals';
@@ -48,22 +49,9 @@ function SessionAction({ session, isEditable }: SessionProps): ReactNode {
 
 function SessionNotice({ session, isEditable }: SessionProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const refusalCode = session.writes.find(write => write.refusalCode)?.refusalCode;
-  if (refusalCode) {
-    return (
-      <Notice
-        tone="error"
-        title={t('attendance.notSaved')}
-        message={t(`errors.codes.${refusalCode}`)}
-        action={{
-          label: t('attendance.review'),
-          onPress: () => navigation.navigate('PendingWrites'),
-        }}
-      />
-    );
+  if (isEditable || session.writes.some(write => write.refusalCode)) {
+    return <RefusedWritesNotice writes={session.writes} />;
   }
-  if (isEditable) return null;
   return (
     <Notice tone="neutral" icon="lock-outline" message={t('errors.codes.attendance_locked')} />
   );
@@ -113,11 +101,7 @@ function SessionRoster({ section, session, rosterQuery }: SessionRosterProps): R
   const statuses = savedStatuses && applyPendingMarks(savedStatuses, session.writes);
   const students = rosterQuery.data?.map(enrollment => enrollment.student) ?? [];
   const unmarkedStudents = students.filter(student => !statuses?.[student.id]);
-  const matchingStudents = searchText
-    ? students.filter(({ fullName, memberNumber }) =>
-        matchesSearch(`${fullName} ${memberNumber}`, searchText),
-      )
-    : students;
+  const matchingStudents = students.filter(student => matchesMemberSearch(student, searchText));
   const markStudent = useCallback(
     (student: MemberSummary, status: AttendanceStatus) =>
       markStudents(session.id, [student], status),

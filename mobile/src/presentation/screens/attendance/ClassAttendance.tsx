@@ -17,13 +17,13 @@ import {
   Card,
   FooterLayout,
   Icon,
-  PendingBadge,
   QueryList,
   Row,
   Stat,
   Text,
 } from '@presentation/components';
 import { spacing, useCourseHue } from '@presentation/theme';
+import { WriteStatusBadge } from '../pendingWrites/WriteStatus';
 import { OpenSessionButtons } from './OpenSessionButtons';
 import { formatRate } from './formatRate';
 import { SessionRow } from './SessionRow';
@@ -69,10 +69,7 @@ function SessionBadge({
   unmarkedCount: number;
 }): ReactNode {
   const { t } = useTranslation();
-  if (writes.some(write => write.refusalCode)) {
-    return <Badge hue="rose" icon="alert-circle-outline" label={t('attendance.notSaved')} />;
-  }
-  if (writes.length > 0) return <PendingBadge />;
+  if (writes.length > 0) return <WriteStatusBadge writes={writes} />;
   return <Badge label={t('attendance.unmarkedCount', { unmarkedCount })} />;
 }
 

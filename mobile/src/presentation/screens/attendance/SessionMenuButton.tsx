@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { countMarks, type NumberedSession } from '@core/attendance';
 import { useRemoveSessionMutation } from '@hooks/attendance/attendanceQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { IconButton, useConfirmation, useMenu, type MenuItem } from '@presentation/components';
+import { MenuButton, useConfirmation, useMenu, type MenuItem } from '@presentation/components';
 
 export function SessionMenuButton({ session }: { session: NumberedSession }): ReactNode {
   const { t } = useTranslation();
@@ -33,9 +33,7 @@ export function SessionMenuButton({ session }: { session: NumberedSession }): Re
   };
 
   return (
-    <IconButton
-      icon="dots-horizontal"
-      label={t('common.actions.more')}
+    <MenuButton
       onPress={() => showMenu({ title: t('attendance.meeting', { number }), items: [deleteItem] })}
     />
   );

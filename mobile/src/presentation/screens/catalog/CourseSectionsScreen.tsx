@@ -46,7 +46,7 @@ function SectionRow({
       action={
         <IconButton
           variant="plain"
-          icon="dots-vertical"
+          icon="dots-horizontal"
           label={`${t('common.actions.more')}: ${title}`}
           onPress={onOpenMenu}
         />

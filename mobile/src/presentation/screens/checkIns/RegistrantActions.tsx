@@ -5,7 +5,7 @@ import { getRegistrantWorkbook } from '@data/api/checkIns';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useIsOffline } from '@hooks/useAppStore';
 import { useLanguage } from '@hooks/useLanguage';
-import { Button, Column, Row, Text, useFileDownload } from '@presentation/components';
+import { Button, Column, OfflineHint, Row, useFileDownload } from '@presentation/components';
 
 interface RegistrantActionsProps {
   activity: Activity;
@@ -45,15 +45,13 @@ export function RegistrantActions({ activity, phase }: RegistrantActionsProps): 
           onPress={() => saveFile(getRegistrantWorkbook(activity, language))}
         />
       </Row>
-      {isOffline && (
-        <Text variant="caption" align="center">
-          {t(
-            canMarkCheckIns(phase)
-              ? 'checkIns.registrants.offlineHint'
-              : 'common.offline.needsConnection',
-          )}
-        </Text>
-      )}
+      <OfflineHint
+        message={t(
+          canMarkCheckIns(phase)
+            ? 'checkIns.registrants.offlineHint'
+            : 'common.offline.needsConnection',
+        )}
+      />
     </Column>
   );
 }

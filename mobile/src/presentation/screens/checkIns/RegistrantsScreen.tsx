@@ -8,7 +8,8 @@ import {
 } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countAttendance, isCheckedIn, searchByMember, type CheckInWrites } from '@core/checkIns';
+import { countAttendance, isCheckedIn } from '@core/checkIns';
+import { matchesMemberSearch } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { useRegistrantsQuery, useWaitlistQuery } from '@hooks/checkIns/checkInQueries';
 import { useCheckInWrites } from '@hooks/checkIns/useCheckInWrites';
@@ -27,6 +28,7 @@ import {
   SearchField,
   Stat,
 } from '@presentation/components';
+import { RefusedWritesNotice } from '../pendingWrites/RefusedWritesNotice';
 import { AttendanceTotals } from './AttendanceTotals';
 import { ManagedActivityLoader } from './ManagedActivityLoader';
 import { RegistrantActions } from './RegistrantActions';
@@ -36,23 +38,6 @@ import { useCheckInToggle } from './useCheckInToggle';
 const CHECK_IN_FILTERS = ['all', 'notCheckedIn', 'waitlist'] as const;
 const REGISTRATION_FILTERS = ['all', 'waitlist'] as const;
 type Filter = (typeof CHECK_IN_FILTERS)[number];
-
-function RefusedWritesNotice({ writes }: { writes: CheckInWrites }): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const count = Array.from(writes.values()).filter(write => write.refusalCode !== null).length;
-  if (count === 0) return null;
-  return (
-    <Notice
-      tone="error"
-      message={t('checkIns.registrants.notSaved', { count })}
-      action={{
-        label: t('checkIns.registrants.review'),
-        onPress: () => navigation.navigate('PendingWrites'),
-      }}
-    />
-  );
-}
 
 function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
@@ -116,7 +101,7 @@ function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
           )}
         </>
       )}
-      <RefusedWritesNotice writes={writes} />
+      <RefusedWritesNotice writes={Array.from(writes.values())} />
       <SearchField placeholder={t('checkIns.registrants.search')} onSearch={setSearchText} />
       <FilterChips
         choices={filters.map(value => ({ value, label: t(`checkIns.filters.${value}.label`) }))}
@@ -132,7 +117,7 @@ function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
         ...(filter === 'waitlist' ? waitlistQuery : registrantsQuery),
         refetch: () => Promise.all([registrantsQuery.refetch(), waitlistQuery.refetch()]),
       }}
-      items={entries && searchByMember(entries, searchText)}
+      items={entries?.filter(({ member }) => matchesMemberSearch(member, searchText))}
       getKey={entry => entry.memberId}
       renderItem={renderEntry}
       searchText={searchText}

@@ -105,7 +105,7 @@ describe('an organizer', () => {
 
     await setOnline(device, true);
 
-    await waitFor(() => expect(screen.getByText('1 check-in was not saved.')).toBeOnTheScreen());
+    await waitFor(() => expect(screen.getByText('1 change could not be sent')).toBeOnTheScreen());
   });
 
   it('searches names without their punctuation', async () => {

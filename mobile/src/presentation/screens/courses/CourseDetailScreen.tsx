@@ -9,7 +9,7 @@ import { useSectionQuery } from '@hooks/courses/sectionQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import {
   Column,
-  IconButton,
+  MenuButton,
   QueryFallbackScreen,
   Screen,
   TabStrip,
@@ -71,15 +71,7 @@ function CourseDetail({
           overline={describeSection(t, section)}
           title={section.courseTitle}
           subtitle={section.lecturerName}
-          actions={
-            isAdmin && (
-              <IconButton
-                icon="dots-horizontal"
-                label={t('common.actions.more')}
-                onPress={() => showSectionMenu(section)}
-              />
-            )
-          }
+          actions={isAdmin && <MenuButton onPress={() => showSectionMenu(section)} />}
         >
           <TabStrip
             hue={hue}

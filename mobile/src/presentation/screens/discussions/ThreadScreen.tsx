@@ -8,7 +8,7 @@ import { useDiscussionQueue } from '@hooks/discussions/useDiscussionQueue';
 import { useThreadContent } from '@hooks/discussions/useThreadContent';
 import { usePendingWrites } from '@hooks/pendingWrites/usePendingWrites';
 import {
-  IconButton,
+  MenuButton,
   QueryFallbackScreen,
   RefusalScreen,
   Screen,
@@ -45,15 +45,7 @@ function ThreadView({ reference }: { reference: ThreadReference }): ReactNode {
         <ScreenHeader
           title={isTitleLong ? t('discussions.thread') : title}
           subtitle={joinDetails(scopeName, t('discussions.replyCount', { count: replyCount }))}
-          actions={
-            canModerate && (
-              <IconButton
-                icon="dots-horizontal"
-                label={t('common.actions.more')}
-                onPress={() => openThreadMenu(thread)}
-              />
-            )
-          }
+          actions={canModerate && <MenuButton onPress={() => openThreadMenu(thread)} />}
         >
           {threadWrite && <WriteRefusal write={threadWrite} />}
         </ScreenHeader>

@@ -1,15 +1,10 @@
 import type { MemberSummary, Section } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useCreateEnrollmentMutation, useRosterQuery } from '@hooks/courses/sectionQueries';
-import { Badge, MemberPickerSheet, Notice, Text, useConfirmation } from '@presentation/components';
-import { useTheme } from '@presentation/theme';
-import { describeFailure } from '@shared/failureMessages';
+import { Badge, MemberPickerSheet, Text, useConfirmation } from '@presentation/components';
 import { describeSeats } from '../courses/sectionLabels';
 import { getScheduleConflicts, ScheduleConflictList } from './ScheduleConflictList';
-
-type RequestStatus = 'saving' | 'saved' | 'failed';
 
 /** Enrolls each student as they are chosen, and stays open for the next one. */
 export function AddStudentsSheet({
@@ -20,32 +15,20 @@ export function AddStudentsSheet({
   onClose(): void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const roster = useRosterQuery(section.id).data ?? [];
   const createEnrollment = useCreateEnrollmentMutation();
   const showConfirmation = useConfirmation();
-  const [statusByStudentId, setStatusByStudentId] = useState<Record<string, RequestStatus>>({});
-  const [failure, setFailure] = useState<{ title: string; message: string } | null>(null);
+  // These show as enrolled before the roster has been reloaded.
+  const [addedIds, setAddedIds] = useState<string[]>([]);
 
   async function enrollStudent(studentId: string, overrideConflict: boolean): Promise<void> {
-    const setStatus = (status: RequestStatus): void =>
-      setStatusByStudentId(current => ({ ...current, [studentId]: status }));
-    setStatus('saving');
-    try {
-      await createEnrollment.mutateAsync({ sectionId: section.id, studentId, overrideConflict });
-      setStatus('saved');
-    } catch (error) {
-      setStatus('failed');
-      throw error;
-    }
+    await createEnrollment.mutateAsync({ sectionId: section.id, studentId, overrideConflict });
+    setAddedIds(ids => [...ids, studentId]);
   }
 
-  function explainFailure({ id, fullName }: MemberSummary, error: unknown): void {
+  function offerOverride({ id, fullName }: MemberSummary, error: unknown): void {
     const conflicts = getScheduleConflicts(error);
-    if (!conflicts) {
-      setFailure({ title: fullName, message: describeFailure(t, error) });
-      return;
-    }
+    if (!conflicts) throw error;
     showConfirmation({
       icon: 'calendar-alert-outline',
       tone: 'warning',
@@ -57,11 +40,7 @@ export function AddStudentsSheet({
   }
 
   function renderStatus({ id }: MemberSummary): ReactNode {
-    const status = statusByStudentId[id];
-    if (status === 'saving') {
-      return <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />;
-    }
-    const isEnrolled = status === 'saved' || roster.some(({ studentId }) => studentId === id);
+    const isEnrolled = addedIds.includes(id) || roster.some(({ studentId }) => studentId === id);
     return isEnrolled && <Badge hue="green" icon="check" label={t('enrollments.enrolled')} />;
   }
 
@@ -71,15 +50,13 @@ export function AddStudentsSheet({
       role="student"
       renderStatus={renderStatus}
       onClose={onClose}
-      onSelect={student => {
-        setFailure(null);
-        enrollStudent(student.id, false).catch((error: unknown) => explainFailure(student, error));
-      }}
+      onSelect={student =>
+        enrollStudent(student.id, false).catch((error: unknown) => offerOverride(student, error))
+      }
     >
       <Text variant="label" aria-live="polite">
         {describeSeats(t, section)}
       </Text>
-      {failure && <Notice tone="error" {...failure} />}
     </MemberPickerSheet>
   );
 }

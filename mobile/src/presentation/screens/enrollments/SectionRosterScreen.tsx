@@ -1,7 +1,7 @@
 import type { Enrollment, Section } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSectionTitle, matchesSearch } from '@core/names';
+import { getSectionTitle, matchesMemberSearch } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { useSession } from '@hooks/auth/useSession';
 import {
@@ -100,9 +100,7 @@ function SectionRoster({ section }: { section: Section }): ReactNode {
     >
       <QueryList
         query={rosterQuery}
-        items={rosterQuery.data?.filter(({ student }) =>
-          matchesSearch(`${student.fullName} ${student.memberNumber}`, searchText),
-        )}
+        items={rosterQuery.data?.filter(({ student }) => matchesMemberSearch(student, searchText))}
         getKey={enrollment => enrollment.id}
         searchText={searchText}
         header={

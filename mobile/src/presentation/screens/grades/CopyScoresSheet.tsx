@@ -1,11 +1,9 @@
 import type { Assignment, Gradebook, GradeComponent } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useAssignmentsQuery } from '@hooks/assignments/assignmentQueries';
 import { useCopyScoresMutation } from '@hooks/grades/useCopyScoresMutation';
-import { DateTile, ListRow, QueryList, Sheet, useToast } from '@presentation/components';
-import { useTheme } from '@presentation/theme';
+import { DateTile, ListRow, QueryList, Sheet, Spinner, useToast } from '@presentation/components';
 
 interface CopyScoresSheetProps {
   gradebook: Gradebook;
@@ -19,7 +17,6 @@ export function CopyScoresSheet({
   onClose,
 }: CopyScoresSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { showSuccess, showFailure } = useToast();
   const assignmentsQuery = useAssignmentsQuery(gradebook.sectionId);
   const copyScores = useCopyScoresMutation(gradebook.students, component.id);
@@ -47,11 +44,7 @@ export function CopyScoresSheet({
             ? t('grades.scoredCount', { scoredCount, studentCount })
             : t('grades.copy.noScores')
         }
-        trailing={
-          isCopying ? (
-            <ActivityIndicator aria-label={t('common.loading')} color={colors.primary} />
-          ) : undefined
-        }
+        trailing={isCopying ? <Spinner /> : undefined}
         onPress={scoredCount > 0 && !copyScores.isPending ? () => copyAssignment(id) : undefined}
       />
     );

@@ -3,7 +3,7 @@ import { calculateMeanScore, type GradebookStudent, type GradeComponent } from '
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getGradebookTitle } from '@core/gradebook';
-import { matchesSearch } from '@core/names';
+import { matchesMemberSearch } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { getEditedScore } from '@core/scoreDrafts';
 import { useSavedDraftCleanup } from '@hooks/grades/useScoreDrafts';
@@ -70,10 +70,7 @@ function GradeEditor({
   const canScore = component !== undefined && students.length > 0;
   const [searchText, setSearchText] = useState('');
   const matchingStudents = useMemo(
-    () =>
-      students.filter(student =>
-        matchesSearch(`${student.fullName} ${student.memberNumber}`, searchText),
-      ),
+    () => students.filter(student => matchesMemberSearch(student, searchText)),
     [searchText, students],
   );
   const list = useRef<FlashListRef<GradebookStudent>>(null);

@@ -21,7 +21,7 @@ function UnsavedScoresNotice({ gradebook }: { gradebook: Gradebook }): ReactNode
       icon="content-save-alert-outline"
       message={t('grades.unsavedCount', { count: unsavedScores.length })}
       action={{
-        label: t('grades.review'),
+        label: t('common.actions.review'),
         onPress: () =>
           navigation.navigate('GradeEditor', { sectionId: gradebook.sectionId, componentId }),
       }}

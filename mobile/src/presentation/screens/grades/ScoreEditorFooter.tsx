@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useSaveScoresMutation } from '@hooks/grades/gradeQueries';
 import { useUnsavedScores } from '@hooks/grades/useScoreDrafts';
 import { useIsOffline } from '@hooks/useAppStore';
-import { Button, IconButton, Notice, Row, Text, useToast } from '@presentation/components';
+import { Button, IconButton, Notice, OfflineHint, Row, useToast } from '@presentation/components';
 import { describeFailure, describeFieldIssue } from '@shared/failureMessages';
 import { joinDetails } from '@shared/formatter';
 import type { ScoreFocus } from './useScoreFocus';
@@ -82,11 +82,7 @@ export function ScoreEditorFooter({ gradebook, focus }: ScoreEditorFooterProps):
           onPress={saveValidScores}
         />
       </Row>
-      {isOffline && (
-        <Text variant="caption" align="center">
-          {t('grades.editor.offline')}
-        </Text>
-      )}
+      <OfflineHint message={t('grades.editor.offline')} />
     </>
   );
 }

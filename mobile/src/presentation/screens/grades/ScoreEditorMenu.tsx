@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemoveScoreDrafts, useUnsavedScores } from '@hooks/grades/useScoreDrafts';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { IconButton, useConfirmation, useMenu } from '@presentation/components';
+import { MenuButton, useConfirmation, useMenu } from '@presentation/components';
 import { CopyScoresSheet } from './CopyScoresSheet';
 
 interface ScoreEditorMenuProps {
@@ -63,7 +63,7 @@ export function ScoreEditorMenu({ gradebook, component }: ScoreEditorMenuProps):
 
   return (
     <>
-      <IconButton icon="dots-horizontal" label={t('common.actions.more')} onPress={openMenu} />
+      <MenuButton onPress={openMenu} />
       {isCopying && (
         <CopyScoresSheet
           gradebook={gradebook}

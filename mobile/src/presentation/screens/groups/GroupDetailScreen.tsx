@@ -8,7 +8,7 @@ import { useSession } from '@hooks/auth/useSession';
 import { useGroupQuery } from '@hooks/groups/groupQueries';
 import {
   Column,
-  IconButton,
+  MenuButton,
   QueryFallbackScreen,
   Screen,
   TabStrip,
@@ -16,6 +16,7 @@ import {
 } from '@presentation/components';
 import { getTextHue, spacing, useTheme } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
+import { describeMemberName } from '@shared/memberNames';
 import { AnnouncementsTab } from '../announcements/AnnouncementsTab';
 import { DiscussionTab } from '../discussions/DiscussionTab';
 import { GroupFilesTab } from './GroupFilesTab';
@@ -51,7 +52,7 @@ function GroupTabs({
   const { hues } = useTheme();
   const openGroupMenu = useGroupMenu(group, () => onTabChange('members'));
   const hue = getTextHue(name);
-  const ownerName = owner.active ? owner.fullName : `${owner.fullName} ${t('common.formerMember')}`;
+  const ownerName = describeMemberName(t, owner);
 
   return (
     <Screen
@@ -65,13 +66,7 @@ function GroupTabs({
           )}
           title={name}
           subtitle={t('groups.ownedBy', { name: ownerName })}
-          actions={
-            <IconButton
-              icon="dots-horizontal"
-              label={t('common.actions.more')}
-              onPress={openGroupMenu}
-            />
-          }
+          actions={<MenuButton onPress={openGroupMenu} />}
         >
           <TabStrip
             hue={hue}

@@ -6,7 +6,14 @@ import {
   useDeleteInvitationMutation,
 } from '@hooks/groups/groupQueries';
 import { useIsOffline } from '@hooks/useAppStore';
-import { Button, Column, Row, Text, useToast, type ButtonProps } from '@presentation/components';
+import {
+  Button,
+  Column,
+  OfflineHint,
+  Row,
+  useToast,
+  type ButtonProps,
+} from '@presentation/components';
 
 interface InvitationActionsProps extends Pick<ButtonProps, 'size'> {
   groupId: string;
@@ -57,11 +64,7 @@ export function InvitationActions({
           onPress={() => acceptInvitation().catch(showFailure)}
         />
       </Row>
-      {isOffline && (
-        <Text variant="caption" align="center">
-          {t('common.offline.needsConnection')}
-        </Text>
-      )}
+      <OfflineHint />
     </Column>
   );
 }

@@ -55,8 +55,8 @@ export function ClassHero({ scheduledClass, campusTime }: ClassHeroProps): React
     if (isInProgress)
       return t('home.minutesLeft', { minuteCount: countMinutesBetween(campusTime.time, end) });
     if (dayOffset > 1) return formatDate(date, 'weekdayDayMonth');
-    if (dayOffset === 1) return t('home.tomorrow');
-    if (minutesToStart > COUNTDOWN_MINUTE_COUNT) return t('home.today');
+    if (dayOffset === 1) return t('common.time.tomorrow');
+    if (minutesToStart > COUNTDOWN_MINUTE_COUNT) return t('common.time.today');
     return t('home.inMinutes', { minuteCount: minutesToStart });
   }
 

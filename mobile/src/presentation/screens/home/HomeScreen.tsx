@@ -13,7 +13,6 @@ import {
   IconButton,
   IconTile,
   ListRow,
-  Notice,
   QueryContent,
   RowCard,
   Screen,
@@ -23,6 +22,7 @@ import {
 } from '@presentation/components';
 import { ActivityRow } from '../activities/ActivityRow';
 import { AnnouncementRow } from '../announcements/AnnouncementRow';
+import { RefusedWritesNotice } from '../pendingWrites/RefusedWritesNotice';
 import { HomeSchedule } from './HomeSchedule';
 import { TaskRow } from './TaskRow';
 
@@ -92,27 +92,13 @@ function HomeSummaries({ home }: { home: Home }): ReactNode {
   );
 }
 
-/** A write can be refused long after its screen was closed. */
-function RefusedWritesNotice(): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  const count = usePendingWrites().filter(write => write.refusalCode !== null).length;
-  if (count === 0) return null;
-  return (
-    <Notice
-      tone="error"
-      message={t('home.refusedWrites', { count })}
-      action={{ label: t('home.review'), onPress: () => navigation.navigate('PendingWrites') }}
-    />
-  );
-}
-
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const { member, institution } = useSession();
   const navigation = useAppNavigation();
   const homeQuery = useHomeQuery();
+  const writes = usePendingWrites();
   const campusTime = toCampusTime(useNow(), institution.timezone);
   const unreadCount = homeQuery.data?.unreadNotificationCount ?? 0;
 
@@ -142,7 +128,8 @@ export function HomeScreen(): ReactNode {
       <QueryContent query={homeQuery}>
         {home => (
           <>
-            <RefusedWritesNotice />
+            {/* A write can be refused long after its screen was closed. */}
+            <RefusedWritesNotice writes={writes} />
             <HomeSchedule home={home} campusTime={campusTime} />
             <HomeSummaries home={home} />
           </>

@@ -69,7 +69,7 @@ export function MaterialsTab({ section }: { section: SectionDetail }): ReactNode
             action={
               <IconButton
                 variant="plain"
-                icon="dots-vertical"
+                icon="dots-horizontal"
                 label={t('materials.options', { title: material.title })}
                 onPress={() => showOptions(material)}
               />

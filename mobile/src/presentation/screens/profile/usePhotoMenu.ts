@@ -10,13 +10,13 @@ export function usePhotoMenu(): () => void {
   const { member } = useSession();
   const { pickImage } = useFilePicker();
   const { showSuccess } = useToast();
-  const startTransfer = useTransfer();
+  const runTransfer = useTransfer();
   const showConfirmation = useConfirmation();
   const uploadPhoto = useUploadPhotoMutation();
   const removePhoto = useRemovePhotoMutation();
 
   function startUpload(file: LocalFile): void {
-    startTransfer({
+    runTransfer({
       direction: 'upload',
       fileName: file.name,
       transferFile: controls => uploadPhoto.mutateAsync({ ...controls, file }),

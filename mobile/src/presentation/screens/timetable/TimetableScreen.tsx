@@ -1,7 +1,7 @@
 import { addDays, getWeekStart, toCampusTime, type CampusTime } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { buildTimetableWeek, findTermOfWeek } from '@core/timetable';
 import { useSession } from '@hooks/auth/useSession';
 import { useOwnSectionsQuery } from '@hooks/courses/useOwnSectionsQuery';
@@ -16,12 +16,12 @@ import {
   QueryContent,
   Screen,
   ScreenHeader,
+  Spinner,
   StaleNotice,
   StateView,
   useIsStale,
   type QueryState,
 } from '@presentation/components';
-import { useTheme } from '@presentation/theme';
 import { joinDetails, type Formatter } from '@shared/formatter';
 import { WeekGrid } from './WeekGrid';
 
@@ -40,15 +40,13 @@ function describeWeek({ formatDate }: Formatter, weekStart: string): string {
 
 /** The week's empty grid stands in for its meetings. */
 function LoadingWeek({ weekStart, now }: Pick<WeekProps, 'weekStart' | 'now'>): ReactNode {
-  const { t } = useTranslation();
   const days = [0, 1, 2, 3, 4].map(index => ({ date: addDays(weekStart, index), entries: [] }));
   return (
     <Column fill>
       <WeekGrid days={days} now={now} />
-      <ActivityIndicator
-        aria-label={t('common.loading')}
+      <Spinner
         size="large"
-        color={useTheme().colors.primary}
+
         style={StyleSheet.absoluteFill}
       />
     </Column>

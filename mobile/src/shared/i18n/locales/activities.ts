@@ -69,8 +69,6 @@ const en = {
   },
   detail: {
     about: 'About',
-    today: 'Today',
-    tomorrow: 'Tomorrow',
     addToCalendar: 'Add to calendar',
     share: 'Share',
     viewPoster: 'View poster',
@@ -220,8 +218,6 @@ const id: typeof en = {
   },
   detail: {
     about: 'Tentang kegiatan',
-    today: 'Hari ini',
-    tomorrow: 'Besok',
     addToCalendar: 'Tambahkan ke kalender',
     share: 'Bagikan',
     viewPoster: 'Lihat poster',

@@ -19,9 +19,6 @@ const en = {
     offlineHint: 'These need a connection. You can still check in by name.',
     search: 'Search name or member number',
     inAt: 'in at {{time}}',
-    notSaved_one: '1 check-in was not saved.',
-    notSaved_other: '{{count, number}} check-ins were not saved.',
-    review: 'Review',
     position: 'No. {{position, number}}',
   },
   filters: {
@@ -145,9 +142,6 @@ const id: typeof en = {
     offlineHint: 'Ketiganya perlu koneksi. Presensi lewat nama tetap bisa.',
     search: 'Cari nama atau NIM/NIP',
     inAt: 'hadir {{time}}',
-    notSaved_one: '1 presensi tidak tersimpan.',
-    notSaved_other: '{{count, number}} presensi tidak tersimpan.',
-    review: 'Tinjau',
     position: 'No. {{position, number}}',
   },
   filters: {

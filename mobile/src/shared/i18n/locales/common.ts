@@ -1,6 +1,5 @@
 const en = {
   actions: {
-    add: 'Add',
     back: 'Back',
     cancel: 'Cancel',
     clearSearch: 'Clear search',
@@ -14,6 +13,7 @@ const en = {
     next: 'Next',
     remove: 'Remove',
     retry: 'Retry',
+    review: 'Review',
     save: 'Save',
     saveChanges: 'Save changes',
     search: 'Search',
@@ -29,6 +29,8 @@ const en = {
   },
   roles: { student: 'Student', lecturer: 'Lecturer', admin: 'Admin' },
   time: {
+    today: 'Today',
+    tomorrow: 'Tomorrow',
     yesterdayAt: 'Yesterday {{time}}',
     todayAt: 'Today {{time}}',
     tomorrowAt: 'Tomorrow {{time}}',
@@ -66,7 +68,6 @@ const en = {
 
 const id: typeof en = {
   actions: {
-    add: 'Tambah',
     back: 'Kembali',
     cancel: 'Batal',
     clearSearch: 'Hapus pencarian',
@@ -80,6 +81,7 @@ const id: typeof en = {
     next: 'Lanjut',
     remove: 'Hapus',
     retry: 'Coba lagi',
+    review: 'Periksa',
     save: 'Simpan',
     saveChanges: 'Simpan perubahan',
     search: 'Cari',
@@ -95,6 +97,8 @@ const id: typeof en = {
   },
   roles: { student: 'Mahasiswa', lecturer: 'Dosen', admin: 'Admin' },
   time: {
+    today: 'Hari ini',
+    tomorrow: 'Besok',
     yesterdayAt: 'Kemarin {{time}}',
     todayAt: 'Hari ini {{time}}',
     tomorrowAt: 'Besok {{time}}',
