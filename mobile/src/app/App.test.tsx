@@ -28,6 +28,16 @@ async function launchWithCachedTerm() {
   return { admin, term, device };
 }
 
+it('gives the native screen a light status bar above the offline banner', async () => {
+  const { admin } = await createAdminWithTerm();
+  const device = await renderApp({ member: admin });
+
+  await setOnline(device, false);
+
+  const [nativeScreen] = screen.container.queryAll(({ props }) => props.statusBarStyle);
+  expect(nativeScreen.props.statusBarStyle).toBe('light');
+});
+
 describe('the session', () => {
   it("removes a member's cached email address when the admin is demoted", async () => {
     const campus = await createTestCampus();

@@ -64,6 +64,8 @@ export function Screen({
       keyboardVerticalOffset={-bottom}
       // The second tap of a double tap must not navigate again during the transition.
       style={[styles.screen, !isFocused && styles.unfocused]}
+      // Otherwise changing pointerEvents unflattens this view, which reattaches its native children.
+      collapsable={false}
     >
       {hasBanner && <StatusBanner />}
       <View style={{ paddingTop: isImmersive ? 0 : topInset, backgroundColor: headerColor }}>
