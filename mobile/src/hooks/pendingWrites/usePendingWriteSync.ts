@@ -1,7 +1,7 @@
 import { isErrorCode } from '@sivitas/contract';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { calculateRetryDelayMs, findSendableWrite, type PendingWrite } from '@core/pendingWrites';
+import { findSendableWrite, type PendingWrite } from '@core/pendingWrites';
 import { getFailureCode, type FailureCode } from '@core/apiError';
 import { completeWrite, setWriteRefusal } from '@store/pendingWritesSlice';
 import { selectPendingWrites } from '@store/selectors';
@@ -10,6 +10,7 @@ import { sendCheckIn } from '../checkIns/pendingSenders';
 import { sendPost, sendThread } from '../discussions/pendingSenders';
 import { useAppSelector, useIsOffline } from '../useAppStore';
 import { useServices } from '../useServices';
+import { retryUntilComplete } from './retryUntilComplete';
 import type { SenderContext } from './senderContext';
 
 /** Server answers that say nothing about the write itself. */
@@ -44,32 +45,21 @@ export function usePendingWriteSync(): void {
 
   useEffect(() => {
     if (!nextWrite || isOffline) return undefined;
-    let isActive = true;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function attemptWrite(write: PendingWrite, retryCount: number): Promise<void> {
+    return retryUntilComplete(async signal => {
       // A write is in storage before it is sent, so that a restart replays the same key.
       await flushStore();
-      if (!isActive) return;
+      if (signal.aborted) return false;
       try {
-        await sendWrite({ http, queryClient }, write);
-        store.dispatch(completeWrite(write.id));
+        await sendWrite({ http, queryClient }, nextWrite);
+        store.dispatch(completeWrite(nextWrite.id));
       } catch (error) {
         const code = getFailureCode(error);
-        if (isErrorCode(code) && !RETRYABLE_CODES.includes(code)) {
-          store.dispatch(setWriteRefusal({ id: write.id, refusalCode: code }));
-          void queryClient.invalidateQueries();
-        } else if (isActive) {
-          const delayMs = calculateRetryDelayMs(retryCount);
-          retryTimer = setTimeout(() => attemptWrite(write, retryCount + 1), delayMs);
-        }
+        if (!isErrorCode(code) || RETRYABLE_CODES.includes(code)) return false;
+        store.dispatch(setWriteRefusal({ id: nextWrite.id, refusalCode: code }));
+        void queryClient.invalidateQueries();
       }
-    }
-
-    void attemptWrite(nextWrite, 0);
-    return () => {
-      isActive = false;
-      clearTimeout(retryTimer);
-    };
+      return true;
+    });
   }, [nextWrite, isOffline, http, store, flushStore, queryClient]);
 }

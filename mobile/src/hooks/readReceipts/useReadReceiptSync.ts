@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { isAccessRefusal } from '@core/apiError';
-import { calculateRetryDelayMs } from '@core/pendingWrites';
 import { markAnnouncementRead } from '@data/api/announcements';
 import { markNotificationRead } from '@data/api/notifications';
-import { completeReadReceipt, type ReadReceipt } from '@store/readReceiptsSlice';
+import { completeReadReceipt } from '@store/readReceiptsSlice';
+import { retryUntilComplete } from '../pendingWrites/retryUntilComplete';
 import { useAppSelector, useIsOffline } from '../useAppStore';
 import { useServices } from '../useServices';
 
@@ -24,30 +24,17 @@ export function useReadReceiptSync(): void {
 
   useEffect(() => {
     if (!nextReceipt || isOffline) return undefined;
-    let isActive = true;
-    let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function sendReceipt(receipt: ReadReceipt, retryCount: number): Promise<void> {
-      // An item that was withdrawn meanwhile needs no receipt.
-      const isComplete = await senderByKind[receipt.kind](http, receipt.id).then(
-        () => true,
-        isAccessRefusal,
-      );
-      if (isComplete) {
-        store.dispatch(completeReadReceipt(receipt.id));
-        void queryClient.invalidateQueries();
-      } else if (isActive) {
-        retryTimer = setTimeout(
-          () => sendReceipt(receipt, retryCount + 1),
-          calculateRetryDelayMs(retryCount),
-        );
+    return retryUntilComplete(async () => {
+      try {
+        await senderByKind[nextReceipt.kind](http, nextReceipt.id);
+      } catch (error) {
+        // An item that was withdrawn meanwhile needs no receipt.
+        if (!isAccessRefusal(error)) return false;
       }
-    }
-
-    void sendReceipt(nextReceipt, 0);
-    return () => {
-      isActive = false;
-      clearTimeout(retryTimer);
-    };
+      store.dispatch(completeReadReceipt(nextReceipt.id));
+      void queryClient.invalidateQueries();
+      return true;
+    });
   }, [nextReceipt, isOffline, http, store, queryClient]);
 }
