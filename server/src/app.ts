@@ -5,6 +5,7 @@ import { AppError } from './errors';
 import { requireSession } from './http/authentication';
 import { limitBodySize } from './http/bodyLimit';
 import { respondWithError } from './http/errorResponse';
+import { limitMemberRequests, limitSignInStarts } from './http/rateLimits';
 import { trackRequests, type RequestObserver } from './http/requestTracking';
 import type { MemberEnvironment } from './http/router';
 import { memberRouters, publicRouters } from './modules/routers';
@@ -35,8 +36,9 @@ export function createApp(
     security: [{ session: [] }],
   });
 
+  app.use('/auth/sso/start', limitSignInStarts(dependencies.config.signInRateLimit));
   for (const router of publicRouters) app.route('/', router);
-  app.use(requireSession);
+  app.use(requireSession, limitMemberRequests(dependencies.config.memberRateLimit));
   for (const router of memberRouters) app.route('/', router);
   return app;
 }

@@ -25,6 +25,10 @@ export interface Config {
   smtpOAuth?: SmtpOAuth;
   mailFrom: string;
   mailRatePerMinute: number;
+  /** Requests of one member in one minute. */
+  memberRateLimit: number;
+  /** Sign-ins that one address starts in five minutes. */
+  signInRateLimit: number;
   metricsPort: number | undefined;
   metricsHost: string;
   ssoRedirectUris: string[];
@@ -34,6 +38,7 @@ export interface Config {
 export class ConfigError extends Error {}
 
 const requiredSchema = z.string('is required').min(1, 'is required');
+const rateSchema = z.coerce.number('must be a number').int().min(1);
 const portSchema = requiredSchema
   .transform(Number)
   .pipe(z.int('must be a port number').min(0).max(65_535));
@@ -50,7 +55,9 @@ const environmentSchema = z.object({
     z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   ),
   MAIL_FROM: requiredSchema.includes('@', 'must contain an email address'),
-  MAIL_RATE_PER_MINUTE: z.coerce.number('must be a number').int().min(1).default(600),
+  MAIL_RATE_PER_MINUTE: rateSchema.default(600),
+  MEMBER_RATE_LIMIT: rateSchema.default(10_000),
+  SIGN_IN_RATE_LIMIT: rateSchema.default(10_000),
   METRICS_PORT: portSchema.optional(),
   METRICS_HOST: addressSchema.default('127.0.0.1'),
   SSO_REDIRECT_URIS: requiredSchema
@@ -108,6 +115,8 @@ export function readConfig(environment: NodeJS.ProcessEnv): Config {
     smtpOAuth: readSmtpOAuth(environment, variables.SMTP_URL),
     mailFrom: variables.MAIL_FROM,
     mailRatePerMinute: variables.MAIL_RATE_PER_MINUTE,
+    memberRateLimit: variables.MEMBER_RATE_LIMIT,
+    signInRateLimit: variables.SIGN_IN_RATE_LIMIT,
     metricsPort: variables.METRICS_PORT,
     metricsHost: variables.METRICS_HOST,
     ssoRedirectUris: variables.SSO_REDIRECT_URIS,
