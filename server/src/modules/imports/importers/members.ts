@@ -10,7 +10,7 @@ import { memberColumns, STUDENT_NUMBER_HEADERS, type MemberField } from '../colu
 import { parseBoolean, parseRole } from '../table/cellValues';
 import { normalizeLabel } from '../table/header';
 import type { ImportRow } from '../table/importRow';
-import type { ImportRun } from './importer';
+import { splitIntoBatches, type ImportRun } from './importer';
 import { lockMembers, selectMembersBy } from './memberRepository';
 
 type Row = ImportRow<MemberField>;
@@ -125,30 +125,34 @@ async function planBatch(
   return { creations, changes };
 }
 
+function toUpdate({ before, after }: MemberChange): MemberUpdate {
+  const changedFields = UPDATABLE_FIELDS.filter(field => before[field] !== after[field]);
+  return Object.fromEntries(changedFields.map(field => [field, after[field]]));
+}
+
 /** Reads the members again under a row lock, because a sign-in or profile edit can intervene. */
-async function saveChanges(
-  { context, report }: ImportRun,
-  changes: PlannedChange[],
+async function saveUpdates(
+  { context }: ImportRun,
+  updateById: Map<string, MemberUpdate>,
 ): Promise<void> {
-  if (!report.shouldWrite || changes.length === 0) return;
-  const updateById = new Map(
-    changes.map(({ after: { id, fullName, email, unit, active } }) => [
-      id,
-      { fullName, email, unit, active },
-    ]),
-  );
-  const members = await lockMembers(context, [...updateById.keys()]);
-  await applyMemberChanges(
-    context,
-    members.map(before => ({ before, after: { ...before, ...updateById.get(before.id) } })),
-  );
+  const memberIds = [...updateById.keys()].sort();
+  // A deactivation locks activities. To avoid a deadlock with a registration, members come first.
+  for await (const ids of splitIntoBatches(memberIds)) await lockMembers(context, ids);
+  for await (const ids of splitIntoBatches(memberIds)) {
+    const members = await lockMembers(context, ids);
+    await applyMemberChanges(
+      context,
+      members.map(before => ({ before, after: { ...before, ...updateById.get(before.id) } })),
+    );
+  }
 }
 
 export async function importMembers(run: ImportRun): Promise<void> {
   const { context, report } = run;
   const rowNumberByMemberNumber = new Map<string, number>();
   const rowNumberByEmail = new Map<string, number>();
-  // Whether an active admin remains depends on the whole file, so admins are saved last.
+  const updateById = new Map<string, MemberUpdate>();
+  // Whether an active admin remains depends on the whole file.
   const adminChanges: PlannedChange[] = [];
 
   for await (const rows of run.readBatches(memberColumns)) {
@@ -164,10 +168,7 @@ export async function importMembers(run: ImportRun): Promise<void> {
     const identifiedEntries = entries.filter(({ values }) => values.memberNumber);
     const { creations, changes } = await planBatch(run, identifiedEntries);
     adminChanges.push(...changes.filter(({ before }) => before.role === 'admin'));
-    await saveChanges(
-      run,
-      changes.filter(({ before }) => before.role !== 'admin'),
-    );
+    for (const change of changes) updateById.set(change.before.id, toUpdate(change));
     if (report.shouldWrite) await createMembers(context, creations);
   }
 
@@ -175,5 +176,5 @@ export async function importMembers(run: ImportRun): Promise<void> {
     const change = adminChanges.find(({ before }) => before.id === memberId);
     change?.row.addError('active', 'active_admin_required');
   }
-  await saveChanges(run, adminChanges);
+  if (report.shouldWrite) await saveUpdates(run, updateById);
 }

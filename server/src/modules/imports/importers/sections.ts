@@ -11,8 +11,7 @@ import {
 import { recordAudit } from '../../audit/recording';
 import { findNewlyOverlappedMeeting } from '../../sections/scheduleConflicts';
 import { toSectionAuditEntity } from '../../sections/writeService';
-import { BATCH_SIZE } from '../table/readTable';
-import type { ImportRun } from './importer';
+import { splitIntoBatches, type ImportRun } from './importer';
 import { getSectionLabel, SectionCatalog } from './sectionCatalog';
 import { readSectionDrafts, type SectionDraft } from './sectionDrafts';
 import { selectSharedSectionIds, upsertSections } from './sectionRepository';
@@ -21,14 +20,6 @@ interface SectionChange {
   row: SectionDraft['firstRow'];
   before?: Section;
   after: Section;
-}
-
-/** Yields to the event loop between batches, so that the server keeps answering. */
-async function* splitIntoBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {
-  for (let index = 0; index < items.length; index += BATCH_SIZE) {
-    yield items.slice(index, index + BATCH_SIZE);
-    await setImmediate();
-  }
 }
 
 /** The file's meetings replace the stored ones, but a blank erases neither them nor a room. */
