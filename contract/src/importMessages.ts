@@ -25,6 +25,7 @@ export const englishImportIssueMessages: Record<ImportIssueCode, string> = {
   workbook_too_large:
     'This workbook holds too much data. Remove the columns that are not needed, or split it.',
   too_many_rows: 'This file has more than {{limit}} rows. Split it into smaller files.',
+  too_many_sections: 'This file has more than {{limit}} sections. Import one term at a time.',
   no_rows: 'This file has no rows to import.',
   missing_column: 'This column is missing. Add it to the header row.',
   duplicate_column: 'Two columns have this header. Remove or rename one.',

@@ -58,6 +58,7 @@ const importIssueCodeSchema = z.enum([
   'unclosed_quote',
   'workbook_too_large',
   'too_many_rows',
+  'too_many_sections',
   'no_rows',
   'missing_column',
   'duplicate_column',

@@ -59,7 +59,7 @@ export function formatImportReport(report: ImportReport): string {
     ...formatList('Changed', report.updates.map(formatChange), updatedCount),
     ...formatList('Skipped', report.skips.map(formatIssue), skippedCount),
     ...formatList('Errors', report.errors.map(formatIssue), errorCount),
-    `${createdCount} created, ${updatedCount} updated, ${unchangedCount} unchanged, ${skippedCount} skipped, ${errorCount} invalid${report.isApplied ? '' : ' (preview)'}`,
+    `${report.isApplied ? 'Result' : 'Preview'}: ${createdCount} new, ${updatedCount} changed, ${unchangedCount} unchanged, ${skippedCount} skipped, ${errorCount} invalid`,
     formatOutcome(report),
   ];
   // A cell must not send control sequences to the operator's terminal.

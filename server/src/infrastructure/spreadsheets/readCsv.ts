@@ -2,7 +2,13 @@ import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
-import { normalizeCellText, SpreadsheetError, type Sheet, type SheetRow } from './sheet';
+import {
+  MAX_COLUMN_COUNT,
+  normalizeCellText,
+  SpreadsheetError,
+  type Sheet,
+  type SheetRow,
+} from './sheet';
 
 const DELIMITERS = [',', ';', '\t'];
 const CHUNK_SIZE_BYTES = 16 * 1024;
@@ -20,6 +26,7 @@ async function* readRows(bytes: Buffer, delimiter: string): AsyncGenerator<Sheet
     bom: true,
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
+    ignore_last_delimiters: MAX_COLUMN_COUNT + 1,
     ltrim: true,
     relax_column_count: true,
     relax_quotes: true,
@@ -29,7 +36,7 @@ async function* readRows(bytes: Buffer, delimiter: string): AsyncGenerator<Sheet
   try {
     for await (const record of records) {
       rowNumber += 1;
-      const cells = record.map(normalizeCellText);
+      const cells = record.slice(0, MAX_COLUMN_COUNT).map(normalizeCellText);
       const cellCount = cells.findLastIndex(cell => cell !== undefined) + 1;
       if (cellCount > 0) yield { rowNumber, cells: cells.slice(0, cellCount) };
     }

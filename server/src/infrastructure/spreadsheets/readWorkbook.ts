@@ -1,9 +1,10 @@
-import { normalizeCellText, type Cell, type Sheet, type SheetRow } from './sheet';
+import { MAX_COLUMN_COUNT, normalizeCellText, type Cell, type Sheet, type SheetRow } from './sheet';
 import { assertWithinLimit, WorkbookArchive } from './workbookArchive';
 import { readWorkbookParts, type WorkbookParts } from './workbookParts';
 
 const ZIP_SIGNATURE = Buffer.from([0x50, 0x4b, 0x03, 0x04]);
-const MAX_COLUMN_COUNT = 16_384;
+// Cells can repeat one shared string, so the size of the archive does not bound their text.
+const MAX_SHEET_TEXT_LENGTH = 64 * 1024 * 1024;
 
 interface RawCell {
   columnIndex: number;
@@ -55,6 +56,7 @@ function readRows(
   const rowStart: RawCell = { columnIndex: -1, type: 'n', styleIndex: 0, text: '' };
   let row: SheetRow = { rowNumber: 0, cells: [] };
   let cell = { ...rowStart };
+  let textLength = 0;
   return archive.readItems<SheetRow>(path, emitRow => ({
     // A row or cell without the reference `r` follows the previous one.
     onOpen(name, { r: reference, t: type = 'n', s: style = '0' }) {
@@ -63,15 +65,17 @@ function readRows(
         cell = { ...rowStart };
       } else if (name === 'c') {
         const columnIndex = reference ? getColumnIndex(reference) : cell.columnIndex + 1;
-        assertWithinLimit(columnIndex, MAX_COLUMN_COUNT);
         cell = { columnIndex, type, styleIndex: Number(style), text: '' };
       }
     },
     onClose(name, text) {
       if (name === 'v' || name === 't') {
         cell.text += text;
-      } else if (name === 'c') {
+        assertWithinLimit(cell.text.length, MAX_SHEET_TEXT_LENGTH);
+      } else if (name === 'c' && cell.columnIndex < MAX_COLUMN_COUNT) {
         const value = decodeCell(cell, parts);
+        if (typeof value === 'string') textLength += value.length;
+        assertWithinLimit(textLength, MAX_SHEET_TEXT_LENGTH);
         if (value !== undefined) row.cells[cell.columnIndex] = value;
       } else if (name === 'row' && row.cells.length > 0) {
         emitRow(row);

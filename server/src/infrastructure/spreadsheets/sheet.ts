@@ -1,5 +1,8 @@
 import type { ImportIssue } from '@sivitas/contract';
 
+/** Later columns are not read, which bounds the memory of a row. */
+export const MAX_COLUMN_COUNT = 256;
+
 /** Only a workbook's numeric cells are numbers. */
 export type Cell = string | number;
 
@@ -29,13 +32,15 @@ export class SpreadsheetError extends Error {
   }
 }
 
+/** Registrars write a dash for no value, and database exports write NULL. */
+const BLANK_TEXTS = ['', '-', '–', 'NULL'];
+
 /** Collapses white space and drops zero-width characters. Blank text becomes undefined. */
 export function normalizeCellText(text: string): string | undefined {
-  return (
-    text
-      .replace(/[\u200B\u200E\u200F\uFEFF]/g, '')
-      .replace(/\s+/g, ' ')
-      .trim()
-      .normalize() || undefined
-  );
+  const normalized = text
+    .replace(/[\u200B\u200E\u200F\uFEFF]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
+  return BLANK_TEXTS.includes(normalized) ? undefined : normalized;
 }

@@ -109,6 +109,7 @@ describe('CSV', () => {
 describe('XLSX', () => {
   it.each([
     ['a text cell of 18 digits', '198503122010011002', '198503122010011002'],
+    ['text with a zero fraction', '26001.0', '26001'],
     ['a numeric cell of 15 digits', 225150200111001, '225150200111001'],
     [
       'a numeric cell that is formatted with leading zeros',

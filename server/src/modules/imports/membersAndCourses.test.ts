@@ -54,6 +54,15 @@ describe('members', () => {
     ]);
   });
 
+  it('reads a dash as a blank cell', async () => {
+    const { campus, importFile } = await createImportSession();
+    await insertMember(campus, MADE);
+
+    const report = await importFile('members', createMemberFile('A1,Made,-,-,-'));
+
+    expect(report).toMatchObject({ errorCount: 0, unchangedCount: 1 });
+  });
+
   it("does not match another institution's member", async () => {
     const { campus, importFile } = await createImportSession();
     await insertMember(await insertCampus(campus), MADE);

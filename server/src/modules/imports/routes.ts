@@ -4,7 +4,7 @@ import {
   importJobSchema,
   importKindSchema,
   importOptionsSchema,
-  languageSchema,
+  languageQuerySchema,
   XLSX_MIME_TYPE,
 } from '@sivitas/contract';
 import { z } from 'zod';
@@ -29,7 +29,7 @@ importRouter.openapi(
     summary: 'Download an empty workbook with the columns of an import',
     request: {
       params: kindParamsSchema,
-      query: z.object({ language: languageSchema.default('id') }),
+      query: languageQuerySchema,
     },
     responses: describeFileResponse(XLSX_MIME_TYPE),
   }),

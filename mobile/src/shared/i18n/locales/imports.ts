@@ -16,12 +16,12 @@ const en = {
     },
     sections: {
       title: 'Sections',
-      description: 'After members and courses',
+      description: 'Lecturers, capacity and times',
       hint: 'One row per weekly meeting. List all of a section’s meetings, because they replace its schedule.',
     },
     enrollments: {
       title: 'Enrollments',
-      description: 'After sections',
+      description: 'The students of each section',
       hint: 'One row per student and section. Students who are not in the file stay enrolled.',
     },
   },
@@ -118,12 +118,12 @@ const id: typeof en = {
     },
     sections: {
       title: 'Kelas',
-      description: 'Setelah anggota dan mata kuliah',
+      description: 'Dosen, kuota, dan jadwal',
       hint: 'Satu baris per pertemuan mingguan. Cantumkan semua pertemuan kelas, karena jadwal lamanya akan diganti.',
     },
     enrollments: {
       title: 'Peserta kelas',
-      description: 'Setelah kelas',
+      description: 'Mahasiswa di setiap kelas',
       hint: 'Satu baris per mahasiswa dan kelas. Mahasiswa yang tidak ada di berkas tetap terdaftar.',
     },
   },
@@ -144,7 +144,7 @@ const id: typeof en = {
   finish: 'Selesai',
   progress: {
     checking: 'Memeriksa berkas',
-    checkingHint: 'Data baru disimpan setelah Anda menyetujui pratinjau.',
+    checkingHint: 'Tidak ada yang disimpan sebelum Anda menyetujui pratinjau.',
     saving: 'Mengimpor',
     savingHint: 'Impor tetap berjalan jika Anda meninggalkan layar ini.',
     reading: 'Membaca berkas…',
@@ -229,6 +229,7 @@ const id: typeof en = {
     workbook_too_large:
       'Isi berkas ini terlalu besar. Hapus kolom yang tidak diperlukan, atau pecah berkasnya.',
     too_many_rows: 'Berkas ini memuat lebih dari {{limit}} baris. Pecah menjadi beberapa berkas.',
+    too_many_sections: 'Berkas ini memuat lebih dari {{limit}} kelas. Impor per semester.',
     no_rows: 'Berkas ini tidak memuat baris untuk diimpor.',
     missing_column: 'Kolom ini tidak ditemukan. Tambahkan di baris judul kolom.',
     duplicate_column: 'Ada dua kolom dengan judul ini. Hapus atau ganti nama salah satunya.',

@@ -30,6 +30,8 @@ export interface SectionDraft {
   meetings: Meeting[];
 }
 
+/** Bounds the memory that the drafts take. */
+const MAX_SECTION_COUNT = 25_000;
 const MEETING_FIELDS = ['weekday', 'start', 'end', 'timeRange', 'room'] as const;
 
 function readTimes(row: Row): { start?: string; end?: string } {
@@ -119,6 +121,10 @@ export async function readSectionDrafts(
       };
       draftByKey.set(key, draft);
       mergeRow(draft, row, lecturer);
+    }
+    if (draftByKey.size > MAX_SECTION_COUNT) {
+      run.report.addError({ code: 'too_many_sections', limit: MAX_SECTION_COUNT });
+      return [];
     }
   }
   return [...draftByKey.values()];

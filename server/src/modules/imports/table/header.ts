@@ -26,7 +26,6 @@ export interface Header<Field extends string> {
 }
 
 const MAX_HEADER_LENGTH = 100;
-const MAX_HEADER_COUNT = 500;
 
 /** Drops case, spaces, punctuation and a weight such as `(40%)`. */
 export function normalizeLabel(label: string): string {
@@ -50,7 +49,7 @@ export function matchHeader<Field extends string>(
   { rowNumber, cells }: SheetRow,
   definitions: ColumnDefinition<Field>[],
 ): Header<Field> {
-  const columns = cells.slice(0, MAX_HEADER_COUNT).flatMap((cell, index) => {
+  const columns = cells.flatMap((cell, index) => {
     if (cell === undefined) return [];
     const header = String(cell).slice(0, MAX_HEADER_LENGTH);
     const definition = findDefinition(definitions, header);

@@ -83,14 +83,16 @@ export class ImportRow<Field extends string> {
     return this.validateValue(field, schema, text);
   }
 
-  /** Drops the leading apostrophe with which registrars keep a number as text. */
+  /** Reads `'26001` and `26001.0`, which spreadsheets and scripts write, as `26001`. */
   readIdentifier(field: Field, schema: z.ZodType<string>): string | undefined {
     const cell = this.getCell(field);
     if (cell !== undefined && isDamagedNumber(cell)) {
       this.addError(field, 'damaged_number');
       return undefined;
     }
-    return this.readText(field, schema)?.replace(/^'(?=\w)/, '');
+    return this.readText(field, schema)
+      ?.replace(/^'(?=\w)/, '')
+      .replace(/^(\d{5,})[.,]00?$/, '$1');
   }
 
   readDecimal(field: Field, schema: z.ZodType<number>): number | undefined {
