@@ -9,7 +9,7 @@ const memberReport: ImportReport = {
   isApplied: false,
   createdCount: 4210,
   updatedCount: 2,
-  unchangedCount: 15_787,
+  unchangedCount: 135_787,
   skippedCount: 1,
   errorCount: 0,
   creations: [{ row: 4, name: 'Made Wirawan', identifier: '2610511001', fields: [] }],

@@ -1,6 +1,7 @@
 import type { ImportChange, ImportIssue, ImportReport } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getImportOutcome, listReportGroups, type ReportGroup } from '@core/imports';
 import { useFormatter } from '@hooks/useFormatter';
 import {
@@ -11,7 +12,6 @@ import {
   Notice,
   QueryList,
   Row,
-  Stat,
   Text,
   type QueryState,
 } from '@presentation/components';
@@ -53,9 +53,12 @@ function ReportSummary({ report, totals }: ReportSummaryProps): ReactNode {
         </Column>
       </Row>
       {outcome !== 'refused' && (
-        <Row gap="xs" align="flex-start">
+        <Row wrap gap="lg">
           {totals.map(({ label, count }) => (
-            <Stat key={label} value={formatNumber(count)} label={label} />
+            <Column key={label} accessible style={styles.total}>
+              <Text variant="headline">{formatNumber(count)}</Text>
+              <Text variant="secondary">{label}</Text>
+            </Column>
           ))}
         </Row>
       )}
@@ -127,3 +130,6 @@ export function ReportList({ query, report, totals, notice }: ReportListProps): 
     />
   );
 }
+
+// The equal widths of `Stat` would break a six-digit count across two lines.
+const styles = StyleSheet.create({ total: { flexGrow: 1 } });

@@ -2,11 +2,10 @@ import type { ImportChange, ImportIssue, ImportValue } from '@sivitas/contract';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { sortMeetings } from '@core/courses';
 import { useFormatter } from '@hooks/useFormatter';
 import { Badge, Column, Icon, ListRow, Row, Text } from '@presentation/components';
-import { useTheme, type Hue } from '@presentation/theme';
+import { createThemedStyles, radius, spacing, useTheme, type Hue } from '@presentation/theme';
 import { joinDetails, type Formatter } from '@shared/formatter';
 
 function formatValue(t: TFunction, formatter: Formatter, value: ImportValue): string {
@@ -23,6 +22,7 @@ function formatValue(t: TFunction, formatter: Formatter, value: ImportValue): st
 function FieldChange({ column, ...values }: ImportChange['fields'][number]): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
   const formatter = useFormatter();
   const from = formatValue(t, formatter, values.from) || t('imports.values.blank');
   const to = formatValue(t, formatter, values.to) || t('imports.values.blank');
@@ -31,21 +31,20 @@ function FieldChange({ column, ...values }: ImportChange['fields'][number]): Rea
       accessible
       role="group"
       aria-label={t('imports.change', { column, from, to })}
-      wrap
-      gap="xs"
-      justify="space-between"
+      gap="sm"
+      align="flex-start"
     >
-      <Text variant="label">{column}</Text>
-      <Row wrap gap="xs" style={styles.values}>
-        <Text variant="secondary" style={styles.values}>
+      <Text variant="label" style={styles.column}>
+        {column}
+      </Text>
+      <Row fill wrap gap="xs">
+        <Text variant="secondary" style={styles.value}>
           {from}
         </Text>
-        <Row gap="xs" style={styles.values}>
-          <Icon name="arrow-right" size={14} />
-          <Text variant="labelStrong" color={colors.primary} style={styles.values}>
-            {to}
-          </Text>
-        </Row>
+        <Icon name="arrow-right" size={14} />
+        <Text variant="labelStrong" color={colors.primary} style={styles.value}>
+          {to}
+        </Text>
       </Row>
     </Row>
   );
@@ -53,10 +52,11 @@ function FieldChange({ column, ...values }: ImportChange['fields'][number]): Rea
 
 export function ChangeRow({ row, name, identifier, fields }: ImportChange): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   return (
     <ListRow title={name} subtitle={joinDetails(identifier, t('imports.row', { row }))}>
       {fields.length > 0 && (
-        <Column gap="xs" paddingY="xs">
+        <Column gap="sm" padding="md" style={styles.fields}>
           {fields.map(field => (
             <FieldChange key={field.column} {...field} />
           ))}
@@ -83,4 +83,8 @@ export function IssueRow({ issue, hue }: { issue: ImportIssue; hue: Hue }): Reac
   );
 }
 
-const styles = StyleSheet.create({ values: { flexShrink: 1 } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  fields: { marginTop: spacing.sm, borderRadius: radius.tile, backgroundColor: colors.background },
+  column: { width: '26%' },
+  value: { flexShrink: 1 },
+}));
