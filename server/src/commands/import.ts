@@ -11,8 +11,8 @@ import { Argument, Command } from 'commander';
 import type { InstitutionContext } from '../context';
 import { AppError, requireFound } from '../errors';
 import { findTermByNameOrId } from '../modules/imports/importers/sectionCatalog';
-import { selectAllTerms } from '../modules/imports/importers/sectionRepository';
 import { runImport } from '../modules/imports/runImport';
+import { selectAllTerms } from '../modules/terms/repository';
 import { formatImportReport } from './importReport';
 import { runInstitutionCommand } from './runCommand';
 

@@ -36,13 +36,18 @@ const staticXmlByPath = {
       <font><sz val="11"/><name val="Calibri"/></font>
       <font><b/><sz val="11"/><name val="Calibri"/></font>
     </fonts>
-    <fills count="1"><fill><patternFill patternType="none"/></fill></fills>
+    <fills count="2">
+      <fill><patternFill patternType="none"/></fill>
+      <fill><patternFill patternType="gray125"/></fill>
+    </fills>
     <borders count="1"><border/></borders>
+    <cellStyleXfs count="1"><xf numFmtId="0" fontId="0"/></cellStyleXfs>
     <cellXfs count="3">
       <xf numFmtId="0" fontId="0"/>
       <xf numFmtId="49" fontId="0" applyNumberFormat="1"/>
       <xf numFmtId="49" fontId="1" applyNumberFormat="1" applyFont="1"/>
     </cellXfs>
+    <cellStyles count="1"><cellStyle name="Normal" xfId="0" builtinId="0"/></cellStyles>
   </styleSheet>`,
 };
 

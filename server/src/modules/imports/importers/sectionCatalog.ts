@@ -1,7 +1,8 @@
-import { termSchema, type Section } from '@sivitas/contract';
+import { termSchema, type Section, type Term } from '@sivitas/contract';
+import { selectAllTerms } from '../../terms/repository';
 import type { ImportRow } from '../table/importRow';
 import type { ImportContext, ImportRun } from './importer';
-import { selectAllSections, selectAllTerms, type TermSummary } from './sectionRepository';
+import { selectAllSections } from './sectionRepository';
 
 export function getSectionKey(termId: string, courseCode: string, sectionName: string): string {
   return [termId, courseCode, sectionName].join('\n').toLowerCase();
@@ -14,10 +15,7 @@ export function getSectionLabel({
   return `${courseCode} ${name}`;
 }
 
-export function findTermByNameOrId(
-  terms: TermSummary[],
-  nameOrId: string,
-): TermSummary | undefined {
+export function findTermByNameOrId(terms: Term[], nameOrId: string): Term | undefined {
   const text = nameOrId.toLowerCase();
   return terms.find(({ id, name }) => name.toLowerCase() === text || id === text);
 }
@@ -30,8 +28,8 @@ export class SectionCatalog {
 
   private constructor(
     private readonly context: ImportContext,
-    private readonly terms: TermSummary[],
-    private readonly defaultTerm: TermSummary,
+    private readonly terms: Term[],
+    private readonly defaultTerm: Term,
   ) {}
 
   /** Reports an error and returns undefined when the institution has no term. */

@@ -1,18 +1,6 @@
-import type { Section, Term } from '@sivitas/contract';
+import type { Section } from '@sivitas/contract';
 import type { InstitutionContext } from '../../../context';
 import { SECTION_COLUMNS, SECTION_TABLES } from '../../sections/readRepository';
-
-export type TermSummary = Pick<Term, 'id' | 'name' | 'isActive'>;
-
-export function selectAllTerms({
-  database,
-  institutionId,
-}: InstitutionContext): Promise<TermSummary[]> {
-  return database.queryRows(
-    'SELECT id, name, is_active AS "isActive" FROM terms WHERE institution_id = $1',
-    [institutionId],
-  );
-}
 
 export function selectAllSections(
   { database, institutionId }: InstitutionContext,
