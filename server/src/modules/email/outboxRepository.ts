@@ -121,8 +121,12 @@ export async function deleteAnnouncementMessages(
   institutionId: string,
   announcementId: string,
 ): Promise<void> {
+  // Several workers run this at once, and would deadlock if they waited for each other's rows.
   await database.execute(
-    'DELETE FROM email_outbox WHERE institution_id = $1 AND announcement_id = $2',
+    `DELETE FROM email_outbox WHERE institution_id = $1 AND id IN (
+       SELECT id FROM email_outbox WHERE institution_id = $1 AND announcement_id = $2
+       FOR UPDATE SKIP LOCKED
+     )`,
     [institutionId, announcementId],
   );
 }
