@@ -2,15 +2,8 @@ import type { SendRequest } from '@sivitas/server/testing/apiClient';
 
 const MAX_REDIRECT_COUNT = 10;
 
-/**
- * Does what a member's browser does at the local provider: follows the redirects, submits `login`,
- * and returns the app link of the server's callback page.
- */
-export async function signInAtProvider(
-  authorizationUrl: string,
-  login: string,
-  sendServerRequest: SendRequest,
-): Promise<string> {
+/** Follows the local provider's redirects, submits `login`, and returns the server's callback URL. */
+export async function submitProviderLogin(authorizationUrl: string, login: string): Promise<URL> {
   const cookies: string[] = [];
   let url = new URL(authorizationUrl);
   for (let count = 0; url.pathname !== '/auth/sso/callback'; count++) {
@@ -27,6 +20,16 @@ export async function signInAtProvider(
     cookies.unshift(...response.headers.getSetCookie().map(cookie => cookie.replace(/;.*/, '')));
     url = new URL(location, url);
   }
+  return url;
+}
+
+/** Does what a member's browser does, and returns the app link of the server's callback page. */
+export async function signInAtProvider(
+  authorizationUrl: string,
+  login: string,
+  sendServerRequest: SendRequest,
+): Promise<string> {
+  const url = await submitProviderLogin(authorizationUrl, login);
   const page = await (await sendServerRequest(url.href, {})).text();
   const appUrl = /<a href="([^"]+)"/.exec(page)?.[1];
   if (!appUrl) throw new Error(`the callback page has no link: ${page}`);
