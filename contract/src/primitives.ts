@@ -11,8 +11,8 @@ function isSupportedYear(isoText: string): boolean {
 /** `YYYY-MM-DD`. */
 export const dateSchema = z.iso.date().refine(isSupportedYear, describeRefinement('invalid'));
 
-/** `HH:mm`, in 24 hours. */
-export const timeSchema = z.iso.time({ precision: -1 });
+/** `HH:mm`, in 24 hours. `z.iso.time` would be documented as RFC 3339's, which needs seconds. */
+export const timeSchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** Accepts any offset and outputs UTC with milliseconds, so that parsed values compare as text. */
 export const timestampSchema = z.iso
