@@ -1,5 +1,5 @@
 import { insertMember, insertTerm } from '@sivitas/server/testing/factories';
-import { createCsvFile } from '@sivitas/server/testing/spreadsheets';
+import { createCsvFile } from '@sivitas/server/testing/csvFile';
 import { getVisibleText, openApp, pickFile, pressButton } from '../support/app';
 import { expect, test } from '../support/fixtures';
 

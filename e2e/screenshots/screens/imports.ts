@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { Gradebook, ImportJob, ImportKind, ImportReport } from '@sivitas/contract';
-import { createCsvFile } from '@sivitas/server/testing/spreadsheets';
+import { createCsvFile } from '@sivitas/server/testing/csvFile';
 import type { TFunction } from 'i18next';
 import { pickFile } from '../../support/app';
 import { findItemId, type Shot } from '../shot';

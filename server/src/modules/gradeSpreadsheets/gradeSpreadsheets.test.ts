@@ -4,7 +4,8 @@ import { createAdminSession } from '../../testing/adminSession';
 import { createUploadBody } from '../../testing/apiClient';
 import { insertEnrollment, insertMember } from '../../testing/factories';
 import { insertGradedSection } from '../../testing/gradeFactories';
-import { createCsvFile, createXlsxFile } from '../../testing/spreadsheets';
+import { createCsvFile } from '../../testing/csvFile';
+import { createXlsxFile } from '../../testing/xlsxFile';
 
 async function arrangeGradebook(options = {}) {
   const { campus, admin } = await createAdminSession();

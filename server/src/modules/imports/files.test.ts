@@ -11,7 +11,8 @@ import { streamWorkbookDownload } from '../../infrastructure/spreadsheets/stream
 import { createUploadBody } from '../../testing/apiClient';
 import { insertTerm } from '../../testing/factories';
 import { createImportSession } from '../../testing/importSession';
-import { createCsvFile, createXlsxFile } from '../../testing/spreadsheets';
+import { createCsvFile } from '../../testing/csvFile';
+import { createXlsxFile } from '../../testing/xlsxFile';
 
 const HEADER = ['NIM', 'Nama', 'Email'];
 const VALID_FILE = createCsvFile('NIM,Nama,Email', '1,Made,made@kampus.example');

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { insertCampus, insertCourse, insertMember } from '../../testing/factories';
 import { createImportSession } from '../../testing/importSession';
-import { createCsvFile } from '../../testing/spreadsheets';
+import { createCsvFile } from '../../testing/csvFile';
 import { BATCH_SIZE } from './table/readTable';
 
 const MADE = { memberNumber: 'A1', fullName: 'Made', email: 'made@kampus.example', unit: 'Hukum' };

@@ -8,7 +8,8 @@ import {
   insertTerm,
 } from '../../testing/factories';
 import { createImportSession } from '../../testing/importSession';
-import { createCsvFile, createXlsxFile } from '../../testing/spreadsheets';
+import { createCsvFile } from '../../testing/csvFile';
+import { createXlsxFile } from '../../testing/xlsxFile';
 import { runImport } from './runImport';
 
 const MONDAY = { weekday: 1, start: '07:30', end: '09:10', room: 'R1' };

@@ -6,8 +6,8 @@ import {
   insertTerm,
 } from '@sivitas/server/testing/factories';
 import { insertGradedSection } from '@sivitas/server/testing/gradeFactories';
-import { createCsvFile } from '@sivitas/server/testing/spreadsheets';
-import { screen } from '@testing-library/react-native';
+import { createCsvFile } from '@sivitas/server/testing/csvFile';
+import { screen, waitFor } from '@testing-library/react-native';
 import { chooseDropdownOption, pressButton, pressControl } from '@testing/interactions';
 import { createTestCampus, renderApp, setOnline } from '@testing/renderApp';
 
@@ -45,7 +45,7 @@ describe('import', () => {
 
     await chooseFile(device, MEMBER_FILE);
 
-    expect(await screen.findByText('Made Wirawan')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('Made Wirawan')).toBeOnTheScreen());
     expect(await listItems('/members?role=student')).toEqual([]);
   });
 
@@ -54,9 +54,11 @@ describe('import', () => {
 
     await chooseFile(device, DAMAGED_FILE);
 
-    expect(
-      await screen.findByText(/Excel damaged this number: it became 1,98503E\+17/),
-    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(
+        screen.getByText(/Excel damaged this number: it became 1,98503E\+17/),
+      ).toBeOnTheScreen(),
+    );
     expect(screen.getByText('Row 2')).toBeOnTheScreen();
     expect(screen.getByText('NIM')).toBeOnTheScreen();
   });
@@ -131,14 +133,14 @@ describe('gradebook spreadsheet', () => {
   it('previews each old and new score', async () => {
     await chooseScoreFile('85,5;90');
 
-    expect(await screen.findByLabelText('UTS: from 70 to 85.5')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByLabelText('UTS: from 70 to 85.5')).toBeOnTheScreen());
     expect(screen.getByLabelText('UAS: from Blank to 90')).toBeOnTheScreen();
   });
 
   it('says that an unchanged file has no changes', async () => {
     await chooseScoreFile('70;');
 
-    expect(await screen.findByText('No changes')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No changes')).toBeOnTheScreen());
   });
 
   it('saves the previewed scores', async () => {
@@ -169,6 +171,6 @@ describe('grade export', () => {
 
     await openAsAdmin(campus, 'admin/grade-export');
 
-    expect(await screen.findByText('No published grades yet')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.getByText('No published grades yet')).toBeOnTheScreen());
   });
 });
