@@ -87,15 +87,3 @@ export async function upsertEntries(
     [institutionId, ...toColumnArrays(entries)],
   );
 }
-
-/** Includes the entries of dropped students. */
-export function selectComponentEntries(
-  { database, institutionId }: InstitutionContext,
-  componentIds: string[],
-): Promise<GradeEntry[]> {
-  return database.queryRows(
-    `SELECT component_id AS "componentId", student_id AS "studentId", score
-     FROM grade_entries WHERE institution_id = $1 AND component_id = ANY ($2)`,
-    [institutionId, componentIds],
-  );
-}

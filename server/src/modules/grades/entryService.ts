@@ -4,7 +4,6 @@ import { AppError, createFieldError } from '../../errors';
 import { recordAudit, type AuditedChange } from '../audit/recording';
 import {
   lockComponentSections,
-  selectComponentEntries,
   selectResolvedEntries,
   upsertEntries,
   type ResolvedEntry,
@@ -52,28 +51,4 @@ export function saveGradeEntries(context: MemberContext, entries: GradeEntry[]):
     const publishedChanges = changes.filter(entry => entry.gradesPublished);
     await recordAudit(transaction, publishedChanges.map(toAuditedChange));
   });
-}
-
-/**
- * Call with the section locked, before deleting `componentIds`. An enrolled student's score refuses
- * the deletion. A dropped student's does not, because the gradebook has no row in which to clear it:
- * it is cleared here, and the audit log keeps its value.
- */
-export async function clearRemovedComponents(
-  transaction: MemberContext,
-  componentIds: string[],
-): Promise<void> {
-  const storedEntries = await selectComponentEntries(transaction, componentIds);
-  if (storedEntries.length === 0) return;
-
-  const changes = await selectResolvedEntries(
-    transaction,
-    storedEntries.map(entry => ({ ...entry, score: null })),
-  );
-  const scoreCount = changes.filter(entry => entry.isEnrolled).length;
-  if (scoreCount > 0) {
-    throw new AppError('component_has_scores', `the omitted components have ${scoreCount} scores`);
-  }
-  await upsertEntries(transaction, changes);
-  await recordAudit(transaction, changes.map(toAuditedChange));
 }

@@ -77,13 +77,19 @@ describe('PUT /sections/:id/grade-components', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'component_has_scores' } });
   });
 
+<<<<<<< ours
   it('removes a component that only a dropped student has a score in', async () => {
     const { campus, section, components, putComponents } = await createGradebookFixture();
+=======
+  it('keeps a component that only a dropped student has a score in', async () => {
+    const { campus, section, components, putComponents } = await arrangeGradebook();
+>>>>>>> theirs
     const droppedStudent = await insertDroppedStudent(campus, section.id);
     await insertScores(campus, droppedStudent.id, components, [70]);
 
     const response = await putComponents([]);
 
+<<<<<<< ours
     expect(response).toMatchObject({ status: 200, body: { items: [] } });
   });
 
@@ -97,6 +103,9 @@ describe('PUT /sections/:id/grade-components', () => {
     expect(await selectGradeAudit(campus)).toMatchObject([
       { changes: { score: { from: 70, to: null } } },
     ]);
+=======
+    expect(response.body.code).toBe('component_has_scores');
+>>>>>>> theirs
   });
 
   it('returns 409 weights_invalid when published weights would not total 100', async () => {

@@ -40,6 +40,32 @@ export function findGradebook(
   );
 }
 
+<<<<<<< ours
+=======
+/** Serializes the section's component edits, score writes, publication and enrollment changes. */
+export async function lockGradebook(
+  { database, institutionId }: InstitutionContext,
+  sectionId: string,
+): Promise<void> {
+  await database.execute(
+    'SELECT FROM sections WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE',
+    [institutionId, sectionId],
+  );
+}
+
+/** Includes the scores of dropped students, which a re-enrollment restores. */
+export async function countComponentScores(
+  { database, institutionId }: InstitutionContext,
+  componentIds: string[],
+): Promise<number> {
+  const { count } = await database.queryOneRow<{ count: number }>(
+    'SELECT count(*) FROM grade_entries WHERE institution_id = $1 AND component_id = ANY ($2)',
+    [institutionId, componentIds],
+  );
+  return count;
+}
+
+>>>>>>> theirs
 export async function replaceComponents(
   { database, institutionId }: InstitutionContext,
   sectionId: string,

@@ -13,9 +13,19 @@ import { AppError, requireFound } from '../../errors';
 import { recordAudit } from '../audit/recording';
 import { notifyMembers } from '../notifications/service';
 import { assertCanManageSection } from '../sections/access';
+<<<<<<< ours
 import { lockSectionRow } from '../sections/writeRepository';
 import { clearRemovedComponents } from './entryService';
 import { findGradebook, replaceComponents, updatePublishedAt } from './gradebookRepository';
+=======
+import {
+  countComponentScores,
+  findGradebook,
+  lockGradebook,
+  replaceComponents,
+  updatePublishedAt,
+} from './gradebookRepository';
+>>>>>>> theirs
 
 export async function getGradebook(context: MemberContext, sectionId: string): Promise<Gradebook> {
   await assertCanManageSection(context, sectionId);
@@ -42,6 +52,17 @@ function assertWeightsComplete(components: GradeComponent[]): void {
   });
 }
 
+async function assertComponentsUnscored(
+  transaction: MemberContext,
+  components: GradeComponent[],
+): Promise<void> {
+  const componentIds = components.map(({ id }) => id);
+  const scoreCount = await countComponentScores(transaction, componentIds);
+  if (scoreCount > 0) {
+    throw new AppError('component_has_scores', `the omitted components have ${scoreCount} scores`);
+  }
+}
+
 function findComponent(components: GradeComponent[], id: string): GradeComponent | undefined {
   return components.find(component => component.id === id);
 }
@@ -59,10 +80,7 @@ export function editGradeComponents(
       ...fields,
     }));
     const removed = before.filter(({ id }) => !findComponent(after, id));
-    await clearRemovedComponents(
-      transaction,
-      removed.map(({ id }) => id),
-    );
+    await assertComponentsUnscored(transaction, removed);
 
     if (gradebook.gradesPublished) {
       assertWeightsComplete(after);
