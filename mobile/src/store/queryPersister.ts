@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import type { PersistedClient, Persister } from '@tanstack/react-query-persist-client';
 import { setQuerySnapshot } from './queryCacheSlice';
 import type { AppStore } from './store';
@@ -50,7 +51,7 @@ export function createQueryPersister(store: AppStore, sessionToken: string): Per
 
   return {
     persistClient(client) {
-      if (!unsavedClient) setTimeout(saveSnapshot, THROTTLE_INTERVAL_MS);
+      if (!unsavedClient) timeoutManager.setTimeout(saveSnapshot, THROTTLE_INTERVAL_MS);
       unsavedClient = client;
     },
     restoreClient() {
