@@ -12,6 +12,7 @@ import { IconTile } from '../display/Tile';
 import { Column, Row } from '../layout/Stack';
 import { useSheet } from '../overlays/Sheet';
 import { SheetFrame } from '../overlays/SheetFrame';
+import { Spinner } from '../states/Spinner';
 
 /** Any other failure is a refusal of the file, which the server would repeat. */
 const RETRYABLE_CODES: FailureCode[] = [
@@ -88,7 +89,11 @@ function TransferSheet<Result>({
             {fileName}
           </Text>
         </Column>
-        {!failureMessage && <Text variant="bodyStrong">{`${Math.round(fraction * 100)}%`}</Text>}
+        {/* The fraction stays 0 throughout a download of unknown size. */}
+        {!failureMessage && fraction === 0 && <Spinner />}
+        {!failureMessage && fraction > 0 && (
+          <Text variant="bodyStrong">{`${Math.round(fraction * 100)}%`}</Text>
+        )}
       </Row>
       {failureMessage ? (
         <Notice tone="error" message={failureMessage} />
