@@ -14,7 +14,6 @@ export const fieldReasonSchema = z.enum([
   'empty_file',
   'end_before_start',
   'in_the_past',
-  'in_the_future',
   'overlapping',
   'inactive_member',
   'not_a_lecturer',

@@ -40,19 +40,6 @@ export function findGradebook(
   );
 }
 
-<<<<<<< ours
-=======
-/** Serializes the section's component edits, score writes, publication and enrollment changes. */
-export async function lockGradebook(
-  { database, institutionId }: InstitutionContext,
-  sectionId: string,
-): Promise<void> {
-  await database.execute(
-    'SELECT FROM sections WHERE institution_id = $1 AND id = $2 FOR NO KEY UPDATE',
-    [institutionId, sectionId],
-  );
-}
-
 /** Includes the scores of dropped students, which a re-enrollment restores. */
 export async function countComponentScores(
   { database, institutionId }: InstitutionContext,
@@ -65,7 +52,6 @@ export async function countComponentScores(
   return count;
 }
 
->>>>>>> theirs
 export async function replaceComponents(
   { database, institutionId }: InstitutionContext,
   sectionId: string,

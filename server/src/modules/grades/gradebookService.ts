@@ -13,19 +13,13 @@ import { AppError, requireFound } from '../../errors';
 import { recordAudit } from '../audit/recording';
 import { notifyMembers } from '../notifications/service';
 import { assertCanManageSection } from '../sections/access';
-<<<<<<< ours
 import { lockSectionRow } from '../sections/writeRepository';
-import { clearRemovedComponents } from './entryService';
-import { findGradebook, replaceComponents, updatePublishedAt } from './gradebookRepository';
-=======
 import {
   countComponentScores,
   findGradebook,
-  lockGradebook,
   replaceComponents,
   updatePublishedAt,
 } from './gradebookRepository';
->>>>>>> theirs
 
 export async function getGradebook(context: MemberContext, sectionId: string): Promise<Gradebook> {
   await assertCanManageSection(context, sectionId);
