@@ -8,6 +8,8 @@ import { Badge, Column, Icon, ListRow, Row, Text } from '@presentation/component
 import { createThemedStyles, radius, spacing, useTheme, type Hue } from '@presentation/theme';
 import { joinDetails, type Formatter } from '@shared/formatter';
 
+const MAX_INLINE_CHANGE_LENGTH = 14;
+
 function formatValue(t: TFunction, formatter: Formatter, value: ImportValue): string {
   if (typeof value === 'number') return formatter.formatNumber(value);
   if (typeof value === 'boolean') return t(value ? 'imports.values.yes' : 'imports.values.no');
@@ -26,27 +28,21 @@ function FieldChange({ column, ...values }: ImportChange['fields'][number]): Rea
   const formatter = useFormatter();
   const from = formatValue(t, formatter, values.from) || t('imports.values.blank');
   const to = formatValue(t, formatter, values.to) || t('imports.values.blank');
+  const isStacked = from.length + to.length > MAX_INLINE_CHANGE_LENGTH;
+  const Layout = isStacked ? Column : Row;
   return (
-    <Row
-      accessible
-      role="group"
-      aria-label={t('imports.change', { column, from, to })}
-      gap="sm"
-      align="flex-start"
-    >
-      <Text variant="label" style={styles.column}>
+    <Layout accessible role="group" aria-label={t('imports.change', { column, from, to })} gap="xs">
+      <Text variant="label" style={!isStacked && styles.inlineLabel}>
         {column}
       </Text>
-      <Row fill wrap gap="xs">
-        <Text variant="secondary" style={styles.value}>
-          {from}
-        </Text>
+      <Text variant="secondary">{from}</Text>
+      <Row gap="xs" fill={!isStacked}>
         <Icon name="arrow-right" size={14} />
-        <Text variant="labelStrong" color={colors.primary} style={styles.value}>
+        <Text fill variant="labelStrong" color={colors.primary}>
           {to}
         </Text>
       </Row>
-    </Row>
+    </Layout>
   );
 }
 
@@ -85,6 +81,5 @@ export function IssueRow({ issue, hue }: { issue: ImportIssue; hue: Hue }): Reac
 
 const useStyles = createThemedStyles(({ colors }) => ({
   fields: { marginTop: spacing.sm, borderRadius: radius.tile, backgroundColor: colors.background },
-  column: { width: '26%' },
-  value: { flexShrink: 1 },
+  inlineLabel: { width: '36%' },
 }));
