@@ -9,6 +9,9 @@ import type { RequestObserver } from './http/requestTracking';
 import { createMetrics } from './modules/metrics/metrics';
 import { assertSecretKeyMatches, assertStorageIsWritable } from './startupChecks';
 
+/** Writes once 8 kB have collected or 100 ms have passed, instead of once for each request. */
+const LOG_BUFFERING = { sync: false, minLength: 8192, periodicFlush: 100 };
+
 async function startMetricsListener(
   dependencies: Dependencies,
 ): Promise<(HttpListener & { observeRequest: RequestObserver }) | undefined> {
@@ -40,7 +43,7 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
 async function main(): Promise<void> {
   const config = readConfig(process.env);
   await assertStorageIsWritable(config.storageDirectory);
-  const logger = pino(destination({ sync: false }));
+  const logger = pino(destination(LOG_BUFFERING));
   const dependencies = await openDependencies(config, logger);
   await assertSecretKeyMatches(dependencies);
 

@@ -1,8 +1,8 @@
 import {
   createCipheriv,
   createDecipheriv,
-  createHash,
   createHmac,
+  hash,
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
@@ -17,7 +17,7 @@ export function generateToken(): string {
 
 /** SHA-256 as unpadded base64url, which is also PKCE's S256 transformation. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 /** Start `message` with its purpose, so that a signature is valid for that purpose only. */
