@@ -69,6 +69,15 @@ export class Database {
     return (await this.sendQuery<Row>({ text, values })).rows;
   }
 
+  /** For a list with an optional search. Only a request with `searchText` is planned anew. */
+  querySearchResults<Row extends QueryResultRow>(
+    searchText: string | undefined,
+    text: string,
+    values: unknown[],
+  ): Promise<Row[]> {
+    return searchText ? this.queryUnprepared(text, values) : this.queryRows(text, values);
+  }
+
   /** Returns the number of affected rows. */
   async execute(text: string, values?: unknown[]): Promise<number> {
     return (await this.sendQuery({ name: getStatementName(text), text, values })).rowCount ?? 0;

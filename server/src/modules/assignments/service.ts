@@ -8,44 +8,40 @@ import type {
 } from '@sivitas/contract';
 import { runInTransaction, type MemberContext } from '../../context';
 import { AppError, requireFound } from '../../errors';
+import { mapPage } from '../../http/pagination';
 import { assertIsOwnRecord } from '../clientIds';
 import {
   assertCanManageSection,
   assertCanReadSection,
+  assertCanReadSectionRecord,
   type SectionAccess,
 } from '../sections/access';
 import {
   deleteUnsubmittedAssignment,
   findAssignment,
+  findAssignmentWithCallerFields,
   insertAssignment,
-  selectAssignmentProgress,
   selectAssignments,
   updateAssignment,
   type AssignmentRow,
 } from './repository';
 import { hideUnpublishedScore } from './scoreVisibility';
-import { selectOwnSubmissions } from './submissionRepository';
 
-/** Adds the class's progress for a lecturer or admin, and the own submission for a student. */
-async function addCallerFields(
+function hideOwnUnpublishedScore(assignment: Assignment, access: SectionAccess): Assignment {
+  const { mySubmission } = assignment;
+  return {
+    ...assignment,
+    mySubmission: mySubmission && hideUnpublishedScore(mySubmission, access),
+  };
+}
+
+async function getAssignmentWithAccess(
   context: MemberContext,
   access: SectionAccess,
-  rows: AssignmentRow[],
-): Promise<Assignment[]> {
-  const assignmentIds = rows.map(row => row.id);
-  if (access.canManage) {
-    const progressRows = await selectAssignmentProgress(context, assignmentIds);
-    return rows.map(row => {
-      const progress = progressRows.find(({ id }) => id === row.id)?.progress ?? null;
-      return { ...row, progress, mySubmission: null };
-    });
-  }
-  const submissions = await selectOwnSubmissions(context, assignmentIds);
-  return rows.map(row => {
-    const submission = submissions.find(({ assignmentId }) => assignmentId === row.id);
-    const mySubmission = submission ? hideUnpublishedScore(submission, access) : null;
-    return { ...row, progress: null, mySubmission };
-  });
+  assignmentId: string,
+): Promise<Assignment> {
+  const assignment = await findAssignmentWithCallerFields(context, access, assignmentId);
+  return hideOwnUnpublishedScore(requireFound(assignment, `assignment ${assignmentId}`), access);
 }
 
 /** Does not authorize the caller. */
@@ -64,18 +60,16 @@ export async function listAssignments(
   query: PageQuery,
 ): Promise<Page<Assignment>> {
   const access = await assertCanReadSection(context, sectionId);
-  const { items, nextCursor } = await selectAssignments(context, sectionId, query);
-  return { items: await addCallerFields(context, access, items), nextCursor };
+  const page = await selectAssignments(context, access, query);
+  return mapPage(page, assignment => hideOwnUnpublishedScore(assignment, access));
 }
 
 export async function getAssignment(
   context: MemberContext,
   assignmentId: string,
 ): Promise<Assignment> {
-  const row = await getAssignmentRow(context, assignmentId);
-  const access = await assertCanReadSection(context, row.sectionId);
-  const [assignment] = await addCallerFields(context, access, [row]);
-  return requireFound(assignment, `assignment ${assignmentId}`);
+  const access = await assertCanReadSectionRecord(context, 'assignments', assignmentId);
+  return getAssignmentWithAccess(context, access, assignmentId);
 }
 
 export async function createAssignment(
@@ -83,10 +77,11 @@ export async function createAssignment(
   sectionId: string,
   { id = randomUUID(), ...fields }: AssignmentInput,
 ): Promise<Assignment> {
-  await assertCanManageSection(context, sectionId);
+  const access = await assertCanManageSection(context, sectionId);
   await insertAssignment(context, { id, sectionId, ...fields });
-  assertIsOwnRecord(id, await getAssignmentRow(context, id), { sectionId });
-  return getAssignment(context, id);
+  const assignment = await getAssignmentWithAccess(context, access, id);
+  assertIsOwnRecord(id, assignment, { sectionId });
+  return assignment;
 }
 
 export async function editAssignment(
@@ -95,9 +90,9 @@ export async function editAssignment(
   update: AssignmentUpdate,
 ): Promise<Assignment> {
   const { sectionId } = await getAssignmentRow(context, assignmentId);
-  await assertCanManageSection(context, sectionId);
+  const access = await assertCanManageSection(context, sectionId);
   await updateAssignment(context, assignmentId, update);
-  return getAssignment(context, assignmentId);
+  return getAssignmentWithAccess(context, access, assignmentId);
 }
 
 export function removeAssignment(context: MemberContext, assignmentId: string): Promise<void> {

@@ -4,8 +4,9 @@ import { createPage, decodeCursor, MIN_UUID } from '../../http/pagination';
 import { FILE_COLUMNS } from '../files/repository';
 import { idSortKeySchema } from '../sortKeys';
 
-const SUBMISSION_COLUMNS = `submission.id, assignment_id AS "assignmentId",
-  submission.student_id AS "studentId", submitted_at AS "submittedAt",
+/** Needs the rows `submission`, `assignment` and `file`. */
+export const SUBMISSION_COLUMNS = `submission.id, assignment_id AS "assignmentId",
+  submission.student_id AS "studentId", format_timestamp(submitted_at) AS "submittedAt",
   submitted_at > due_at AS late, score,
   '/submissions/' || submission.id || '/file' AS "fileUrl", ${FILE_COLUMNS}`;
 const SUBMISSION_TABLES = `submissions submission
@@ -44,17 +45,6 @@ export async function selectSubmissions(
     [institutionId, assignmentId, studentId, afterStudentId, limit + 1],
   );
   return createPage(rows, limit, submission => [submission.studentId]);
-}
-
-export function selectOwnSubmissions(
-  { database, institutionId, actor }: MemberContext,
-  assignmentIds: string[],
-): Promise<Submission[]> {
-  return database.queryRows(
-    `SELECT ${SUBMISSION_COLUMNS} FROM ${SUBMISSION_TABLES}
-     WHERE submission.institution_id = $1 AND assignment_id = ANY ($2) AND student_id = $3`,
-    [institutionId, assignmentIds, actor.id],
-  );
 }
 
 export async function findSubmission(

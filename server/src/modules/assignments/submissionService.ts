@@ -14,7 +14,11 @@ import type { Download } from '../../http/downloads';
 import { mapPage } from '../../http/pagination';
 import { recordAudit } from '../audit/recording';
 import { deleteFiles, openDownload, storeUpload } from '../files/service';
-import { assertCanManageSection, assertCanReadSection } from '../sections/access';
+import {
+  assertCanManageSection,
+  assertCanReadSection,
+  assertCanReadSectionRecord,
+} from '../sections/access';
 import { hideUnpublishedScore } from './scoreVisibility';
 import { getAssignmentRow } from './service';
 import {
@@ -39,8 +43,7 @@ export async function listSubmissions(
   assignmentId: string,
   query: PageQuery,
 ): Promise<Page<Submission>> {
-  const { sectionId } = await getAssignmentRow(context, assignmentId);
-  const access = await assertCanReadSection(context, sectionId);
+  const access = await assertCanReadSectionRecord(context, 'assignments', assignmentId);
   const studentId = access.canManage ? null : context.actor.id;
   const page = await selectSubmissions(context, { assignmentId, studentId }, query);
   return mapPage(page, submission => hideUnpublishedScore(submission, access));
@@ -97,10 +100,9 @@ export async function createSubmission(
   assignmentId: string,
   request: Request,
 ): Promise<Submission> {
-  const { sectionId } = await getAssignmentRow(context, assignmentId);
-  const access = await assertCanReadSection(context, sectionId);
+  const access = await assertCanReadSectionRecord(context, 'assignments', assignmentId);
   if (!access.isEnrolled) {
-    throw new AppError('forbidden', `only students of section ${sectionId} can submit`);
+    throw new AppError('forbidden', `only students of section ${access.sectionId} can submit`);
   }
   const options = {
     request,

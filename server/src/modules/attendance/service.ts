@@ -14,7 +14,12 @@ import { runInTransaction, type MemberContext } from '../../context';
 import { AppError, createFieldError, requireFound } from '../../errors';
 import { mapPage } from '../../http/pagination';
 import { assertIsOwnRecord } from '../clientIds';
-import { assertCanManageSection, assertCanReadSection } from '../sections/access';
+import {
+  assertCanManageSection,
+  assertCanReadSection,
+  assertCanReadSectionRecord,
+  type SectionAccess,
+} from '../sections/access';
 import {
   insertMarkKeys,
   selectEverEnrolledIds,
@@ -26,19 +31,15 @@ import {
 } from './markRepository';
 import {
   deleteSession,
-  findSession,
   findSessionWithCounts,
   insertSession,
+  lockSession,
   selectSessions,
 } from './sessionRepository';
 
-/** Authorizes a read. A student sees only that student's own marks. */
-async function getVisibleStudents(
-  context: MemberContext,
-  sectionId: string,
-): Promise<StudentFilter> {
-  const { canManage } = await assertCanReadSection(context, sectionId);
-  return { sectionId, studentId: canManage ? null : context.actor.id };
+/** A student sees only that student's own marks. */
+function getVisibleStudents({ actor }: MemberContext, access: SectionAccess): StudentFilter {
+  return { sectionId: access.sectionId, studentId: access.canManage ? null : actor.id };
 }
 
 function assertIsEditable({ actor, now, timezone }: MemberContext, date: string): void {
@@ -53,7 +54,7 @@ async function lockManagedSession(
   sessionId: string,
 ): Promise<AttendanceSessionInput> {
   const session = requireFound(
-    await findSession(transaction, sessionId, 'FOR UPDATE'),
+    await lockSession(transaction, sessionId),
     `attendance session ${sessionId}`,
   );
   await assertCanManageSection(transaction, session.sectionId);
@@ -78,7 +79,8 @@ export async function listSessions(
   sectionId: string,
   query: PageQuery,
 ): Promise<Page<AttendanceSession>> {
-  return selectSessions(context, await getVisibleStudents(context, sectionId), query);
+  const students = getVisibleStudents(context, await assertCanReadSection(context, sectionId));
+  return selectSessions(context, students, query);
 }
 
 export async function createSession(
@@ -114,11 +116,8 @@ export async function listMarks(
   sessionId: string,
   query: PageQuery,
 ): Promise<Page<AttendanceMark>> {
-  const { sectionId } = requireFound(
-    await findSession(context, sessionId),
-    `attendance session ${sessionId}`,
-  );
-  const students = await getVisibleStudents(context, sectionId);
+  const access = await assertCanReadSectionRecord(context, 'attendance_sessions', sessionId);
+  const students = getVisibleStudents(context, access);
   return selectMarks(context, { ...students, sessionId }, query);
 }
 
@@ -149,7 +148,7 @@ export async function listTotals(
   sectionId: string,
   query: PageQuery,
 ): Promise<Page<AttendanceTotal>> {
-  const students = await getVisibleStudents(context, sectionId);
+  const students = getVisibleStudents(context, await assertCanReadSection(context, sectionId));
   const page = await selectStudentCounts(context, students, query);
   return mapPage(page, row => ({ ...row, ratePct: calculateAttendanceRatePct(row.counts) }));
 }

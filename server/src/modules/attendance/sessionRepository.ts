@@ -53,14 +53,13 @@ export function findSessionWithCounts(
   );
 }
 
-export function findSession(
+export function lockSession(
   { database, institutionId }: InstitutionContext,
   sessionId: string,
-  lockClause: '' | 'FOR UPDATE' = '',
 ): Promise<AttendanceSessionInput | undefined> {
   return database.queryFirstRow(
     `SELECT id, section_id AS "sectionId", date FROM attendance_sessions
-     WHERE institution_id = $1 AND id = $2 ${lockClause}`,
+     WHERE institution_id = $1 AND id = $2 FOR UPDATE`,
     [institutionId, sessionId],
   );
 }

@@ -1,6 +1,7 @@
 import type { MemberContext } from '../../context';
 import { AppError, requireFound } from '../../errors';
-import { assertCanReadScope } from '../scopes/access';
+import { requireGroupAccess } from '../groups/access';
+import { requireSectionAccess } from '../sections/access';
 import { findThreadState } from './threadRepository';
 
 /** Admits whoever can read the thread's section or group. */
@@ -9,7 +10,10 @@ export async function assertCanReadThread(
   threadId: string,
 ): Promise<{ canModerate: boolean; locked: boolean }> {
   const thread = requireFound(await findThreadState(context, threadId), `thread ${threadId}`);
-  const { canManage } = await assertCanReadScope(context, thread.scope, thread.scopeId);
+  const { canManage } =
+    thread.scope === 'section'
+      ? requireSectionAccess(context, thread.scopeId, thread)
+      : requireGroupAccess(context, thread.scopeId, thread);
   return { canModerate: canManage, locked: thread.locked };
 }
 

@@ -1,7 +1,9 @@
 import type { Page, Thread, ThreadInput, ThreadListQuery } from '@sivitas/contract';
 import type { InstitutionContext, MemberContext } from '../../context';
 import { createPage, decodeCursor, MAX_UUID } from '../../http/pagination';
+import { GROUP_RELATION_COLUMNS, type GroupRelation } from '../groups/repository';
 import { buildMemberSummarySql } from '../members/summary';
+import { SECTION_RELATION_COLUMNS, type SectionRelation } from '../sections/accessRepository';
 import { timestampSortKeySchema } from '../sortKeys';
 import type { AuthoredRow } from './authors';
 
@@ -18,6 +20,10 @@ const THREAD_COLUMNS = `thread.id, thread.scope, thread.scope_id AS "scopeId", t
 
 const THREAD_TABLES = `threads thread
   JOIN members author ON author.institution_id = $1 AND author.id = thread.author_id`;
+
+const SCOPE_JOINS = `
+  LEFT JOIN groups ON groups.institution_id = $1 AND groups.id = thread.group_id
+  LEFT JOIN sections section ON section.institution_id = $1 AND section.id = thread.section_id`;
 
 export async function selectThreads(
   { database, institutionId }: InstitutionContext,
@@ -43,23 +49,27 @@ export function findThread(
   return database.queryFirstRow(
     `SELECT ${THREAD_COLUMNS},
        COALESCE(groups.name, course.title || ' ' || section.name) AS "scopeName"
-     FROM ${THREAD_TABLES}
-     LEFT JOIN groups ON groups.institution_id = $1 AND groups.id = thread.group_id
-     LEFT JOIN sections section ON section.institution_id = $1 AND section.id = thread.section_id
+     FROM ${THREAD_TABLES} ${SCOPE_JOINS}
      LEFT JOIN courses course ON course.institution_id = $1 AND course.id = section.course_id
      WHERE thread.institution_id = $1 AND thread.id = $2`,
     [institutionId, threadId],
   );
 }
 
+type ThreadState = Pick<Thread, 'scopeId' | 'locked'> &
+  (({ scope: 'section' } & SectionRelation) | ({ scope: 'group' } & GroupRelation));
+
+/** Includes the actor's relation to the thread's section or group. */
 export function findThreadState(
-  { database, institutionId }: InstitutionContext,
+  { database, institutionId, actor }: MemberContext,
   threadId: string,
-): Promise<Pick<Thread, 'scope' | 'scopeId' | 'locked'> | undefined> {
+): Promise<ThreadState | undefined> {
   return database.queryFirstRow(
-    `SELECT scope, scope_id AS "scopeId", locked FROM threads
-     WHERE institution_id = $1 AND id = $2`,
-    [institutionId, threadId],
+    `SELECT scope, scope_id AS "scopeId", locked,
+       ${SECTION_RELATION_COLUMNS}, ${GROUP_RELATION_COLUMNS}
+     FROM threads thread ${SCOPE_JOINS}
+     WHERE thread.institution_id = $1 AND thread.id = $2`,
+    [institutionId, threadId, actor.id],
   );
 }
 

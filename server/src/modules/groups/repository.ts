@@ -8,9 +8,9 @@ type GroupRow = Omit<Group, 'owner'> & { owner: MemberSummaryRow };
 
 const GROUP_COLUMNS = `groups.id, groups.name, groups.created_at AS "createdAt",
   groups.owner_id AS "ownerId", ${buildMemberSummarySql('owner')} AS owner,
-  ARRAY(
+  to_json(ARRAY(
     SELECT member_id FROM group_members WHERE institution_id = $1 AND group_id = groups.id
-  ) AS "memberIds"`;
+  )) AS "memberIds"`;
 
 const GROUP_TABLES = `groups
   JOIN members owner ON owner.institution_id = $1 AND owner.id = groups.owner_id`;
@@ -23,7 +23,8 @@ export async function selectGroups(
   const values = [institutionId, afterName, afterId, query || null, limit + 1];
   const membershipJoin = `JOIN group_members membership ON membership.institution_id = $1
     AND membership.group_id = groups.id AND membership.member_id = $6`;
-  const rows = await database.queryRows<GroupRow>(
+  const rows = await database.querySearchResults<GroupRow>(
+    query,
     `SELECT ${GROUP_COLUMNS} FROM ${GROUP_TABLES} ${view === 'mine' ? membershipJoin : ''}
      WHERE groups.institution_id = $1
        AND (groups.sort_name, groups.id) > (normalize_search_text($2), $3)
@@ -41,30 +42,35 @@ export function findGroup(
 ): Promise<(GroupRow & { invitees: MemberSummaryRow[] }) | undefined> {
   return database.queryFirstRow(
     `SELECT ${GROUP_COLUMNS},
-       ARRAY(
+       to_json(ARRAY(
          SELECT ${buildMemberSummarySql('invitee')}
          FROM group_invitations invitation
          JOIN members invitee ON invitee.institution_id = $1 AND invitee.id = invitation.member_id
          WHERE invitation.institution_id = $1 AND invitation.group_id = $2
          ORDER BY invitation.created_at DESC
-       ) AS invitees
+       )) AS invitees
      FROM ${GROUP_TABLES}
      WHERE groups.institution_id = $1 AND groups.id = $2`,
     [institutionId, groupId],
   );
 }
 
+export interface GroupRelation {
+  ownerId: string;
+  isMember: boolean;
+}
+
+/** For a query on `groups` in which $1 is the institution and $3 the actor. */
+export const GROUP_RELATION_COLUMNS = `groups.owner_id AS "ownerId", EXISTS (
+  SELECT FROM group_members WHERE institution_id = $1 AND group_id = groups.id AND member_id = $3
+) AS "isMember"`;
+
 export function findGroupRelation(
   { database, institutionId, actor }: MemberContext,
   groupId: string,
-): Promise<{ ownerId: string; isMember: boolean } | undefined> {
+): Promise<GroupRelation | undefined> {
   return database.queryFirstRow(
-    `SELECT owner_id AS "ownerId",
-       EXISTS (
-         SELECT FROM group_members WHERE institution_id = $1 AND group_id = $2 AND member_id = $3
-       ) AS "isMember"
-     FROM groups
-     WHERE institution_id = $1 AND id = $2`,
+    `SELECT ${GROUP_RELATION_COLUMNS} FROM groups WHERE institution_id = $1 AND id = $2`,
     [institutionId, groupId, actor.id],
   );
 }

@@ -1,9 +1,15 @@
 import { canManageSection } from '@sivitas/contract';
 import type { MemberContext } from '../../context';
 import { AppError, requireFound } from '../../errors';
-import { findSectionRelation, type SectionRelation } from './accessRepository';
+import {
+  findSectionRelation,
+  findSectionRelationOfRecord,
+  type SectionRecordTable,
+  type SectionRelation,
+} from './accessRepository';
 
 export interface SectionAccess extends SectionRelation {
+  sectionId: string;
   /** Whether the actor teaches the section or is an admin. */
   canManage: boolean;
 }
@@ -18,7 +24,7 @@ export function requireSectionAccess(
   if (!canManage && !relation.isEnrolled) {
     throw new AppError('forbidden', `member ${actor.id} is not in section ${sectionId}`);
   }
-  return { ...relation, canManage };
+  return { ...relation, sectionId, canManage };
 }
 
 /** Loads the actor's relation to the section and applies `requireSectionAccess`. */
@@ -31,6 +37,19 @@ export async function assertCanReadSection(
     `section ${sectionId}`,
   );
   return requireSectionAccess(context, sectionId, relation);
+}
+
+/** Like `assertCanReadSection` for the section that `recordId` belongs to, in one round trip. */
+export async function assertCanReadSectionRecord(
+  context: MemberContext,
+  table: SectionRecordTable,
+  recordId: string,
+): Promise<SectionAccess> {
+  const relation = requireFound(
+    await findSectionRelationOfRecord(context, table, recordId),
+    `record ${recordId} of ${table}`,
+  );
+  return requireSectionAccess(context, relation.sectionId, relation);
 }
 
 /** Admits the section's lecturer and admins. */
