@@ -29,11 +29,16 @@ export function createApp(
     type: 'http',
     scheme: 'bearer',
   });
-  app.doc31('/openapi.json', {
-    openapi: '3.1.0',
-    info: { title: 'Sivitas API', version: packageJson.version },
-    servers: [{ url: dependencies.config.publicUrl }],
-    security: [{ session: [] }],
+  // Built once, because it takes tens of milliseconds and needs no session.
+  let document: object | undefined;
+  app.get('/openapi.json', c => {
+    document ??= app.getOpenAPI31Document({
+      openapi: '3.1.0',
+      info: { title: 'Sivitas API', version: packageJson.version },
+      servers: [{ url: dependencies.config.publicUrl }],
+      security: [{ session: [] }],
+    });
+    return c.json(document);
   });
 
   app.use('/auth/sso/start', limitSignInStarts(dependencies.config.signInRateLimit));

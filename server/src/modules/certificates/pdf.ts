@@ -1,5 +1,7 @@
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate } from 'node:timers/promises';
+import createLimiter from 'p-limit';
 import PDFDocument from 'pdfkit';
 import { BAND_WIDTH, drawBand, drawQrCode, drawWatermark, palette } from './pdfArtwork';
 
@@ -120,7 +122,7 @@ function writeFooter(document: PDFKit.PDFDocument, content: CertificateContent):
 }
 
 /** One page in both languages, as a diploma supplement (SKPI) is. */
-export function renderCertificatePdf(content: CertificateContent): Promise<Buffer> {
+function drawCertificate(content: CertificateContent): Promise<Buffer> {
   const document = new PDFDocument({
     size: 'A4',
     layout: 'landscape',
@@ -135,4 +137,14 @@ export function renderCertificatePdf(content: CertificateContent): Promise<Buffe
   writeFooter(document, content);
   document.end();
   return buffer(document);
+}
+
+const runSerially = createLimiter(1);
+
+/** Drawing blocks the event loop, so certificates take turns with each other and with other requests. */
+export function renderCertificatePdf(content: CertificateContent): Promise<Buffer> {
+  return runSerially(async () => {
+    await setImmediate();
+    return drawCertificate(content);
+  });
 }
