@@ -127,7 +127,7 @@ export async function applyMemberChanges(
   return members;
 }
 
-/** Applies one change, or throws its refusal. Call `lockMemberChanges` first. */
+/** Applies one change, or throws its refusal. A new role or status needs `lockMemberChanges`. */
 export async function applyMemberChange(
   transaction: InstitutionContext,
   change: MemberChange,

@@ -60,7 +60,9 @@ function changeMember(
 ): Promise<Member> {
   assertIsAdmin(context);
   return runInTransaction(context, async transaction => {
-    await lockMemberChanges(transaction);
+    if (update?.role !== undefined || update?.active !== undefined) {
+      await lockMemberChanges(transaction);
+    }
     const before = requireFound(await lockMember(transaction, memberId), `member ${memberId}`);
     const change = { before, after: { ...before, ...update }, resetsSignIn };
     return attachPhotoUrl(context, await applyMemberChange(transaction, change));
