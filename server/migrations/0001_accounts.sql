@@ -17,13 +17,16 @@ RETURN normalize_search_text(regexp_replace(full_name, '^((prof|dr[asg]?|ir|hj?)
 
 -- One LIKE pattern per word, longest first. A word of one or two characters has no trigram of its
 -- own, so it matches only the start of a word, which the trigram index does cover.
+-- PL/pgSQL keeps the plan, which a SQL function would rebuild in every statement.
 CREATE FUNCTION build_search_patterns(query text) RETURNS text[]
-LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ARRAY(
-  SELECT CASE WHEN length(word) < 3 THEN '% ' ELSE '%' END || word || '%'
-  FROM regexp_split_to_table(trim(normalize_search_text(query)), '\s+') AS word
-  ORDER BY length(word) DESC
-);
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT CASE WHEN length(word) < 3 THEN '% ' ELSE '%' END || word || '%'
+    FROM regexp_split_to_table(trim(normalize_search_text(query)), '\s+') AS word
+    ORDER BY length(word) DESC
+  );
+END $$;
 
 -- LIKE ALL cannot use an index, so the longest pattern is repeated as a plain LIKE.
 CREATE FUNCTION matches_search(search_text text, query text) RETURNS boolean

@@ -24,6 +24,7 @@ CREATE TABLE courses (
 );
 CREATE UNIQUE INDEX courses_code_unique ON courses (institution_id, lower(code));
 CREATE INDEX courses_by_title ON courses (institution_id, title, id);
+CREATE INDEX courses_by_search_text ON courses USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE sections (
   institution_id uuid NOT NULL,
@@ -37,6 +38,7 @@ CREATE TABLE sections (
   enrollment_count integer NOT NULL DEFAULT 0 CHECK (enrollment_count BETWEEN 0 AND capacity),
   meetings jsonb NOT NULL,
   grades_published_at timestamptz(3),
+  search_text text NOT NULL GENERATED ALWAYS AS (normalize_search_text(name)) STORED,
   PRIMARY KEY (institution_id, id),
   UNIQUE (institution_id, term_id, id),
   FOREIGN KEY (institution_id, course_id) REFERENCES courses,

@@ -20,3 +20,6 @@ CREATE TABLE grade_entries (
   FOREIGN KEY (institution_id, component_id) REFERENCES grade_components,
   FOREIGN KEY (institution_id, student_id) REFERENCES members
 );
+-- Keeps one student's scores together, so that a transcript reads one or two index pages.
+CREATE INDEX grade_entries_by_student
+  ON grade_entries (institution_id, student_id, component_id) INCLUDE (score);

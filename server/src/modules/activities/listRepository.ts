@@ -29,10 +29,14 @@ type SortKey = [period: 'upcoming' | 'past', startAt: string | null, id: string]
 const FIRST_UPCOMING_KEY: SortKey = ['upcoming', null, MIN_UUID];
 const FIRST_PAST_KEY: SortKey = ['past', null, MAX_UUID];
 
-// This lower bound lets the scan of activities_by_start skip the past activities.
+// This lower bound lets the scan of activities_by_start skip the past activities. Without
+// MATERIALIZED, the planner would itself walk that index from the oldest row to find the minimum.
 const EARLIEST_UNFINISHED_START = `(
-  SELECT coalesce(min(start_at), $4) FROM activities
-  WHERE institution_id = $1 AND tstzrange(start_at, end_at) @> $4::timestamptz)`;
+  WITH ongoing AS MATERIALIZED (
+    SELECT start_at FROM activities
+    WHERE institution_id = $1 AND tstzrange(start_at, end_at) @> $4::timestamptz
+  )
+  SELECT coalesce(min(start_at), $4) FROM ongoing)`;
 
 const sqlByPeriod = {
   upcoming: {
@@ -68,13 +72,14 @@ function selectPeriod(
 ): Promise<ActivityListRow[]> {
   const { condition, order } = sqlByPeriod[period];
   // The page is cut before the joins, so that they run for its rows only.
-  return context.database.queryRows(
+  return context.database.querySearchResults(
+    query,
     `SELECT ${ACTIVITY_COLUMNS}, ${view === 'organizing' ? CHECK_IN_COUNT : 'NULL'} AS "checkInCount"
      FROM (
        SELECT * FROM activities activity
        WHERE ${IS_READABLE} AND ${condition} AND ${buildViewCondition(context, view)}
          AND ($7::text IS NULL OR category = $7)
-         AND ($8::text IS NULL OR search_text LIKE ALL ((SELECT build_search_patterns($8))::text[]))
+         AND ($8::text IS NULL OR matches_search(search_text, $8))
        ORDER BY ${order}
        LIMIT $9
      ) activity ${CALLER_JOINS}

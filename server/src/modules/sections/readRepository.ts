@@ -79,7 +79,7 @@ export async function selectTermSections(
     `SELECT ${SECTION_COLUMNS} FROM ${SECTION_TABLES}
      WHERE section.institution_id = $1 AND section.term_id = ${LISTED_TERM_ID}
        AND ($3::text IS NULL
-         OR course.search_text || normalize_search_text(section.name) || lecturer.sort_name
+         OR course.search_text || section.search_text || lecturer.sort_name
            LIKE ALL (build_search_patterns($3)))
        AND (course.title, section.name, section.id) > ($4, $5, $6)
      ORDER BY course.title, section.name, section.id
