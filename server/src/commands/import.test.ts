@@ -2,13 +2,13 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MAX_FILE_SIZE_BYTES } from '@sivitas/contract';
 import { expect, it } from 'vitest';
-import { createImportSession } from '../testing/importSession';
+import { createImportServer } from '../testing/importServer';
 import { runCli } from '../testing/processes';
 
 const VALID_CONTENT = 'NIM;Nama;Email\n26001;Made;made@kampus.example';
 
 async function importMembers(content: string, ...flags: string[]) {
-  const { campus, environment, listItems } = await createImportSession();
+  const { campus, environment, listItems } = await createImportServer();
   const path = join(environment.STORAGE_DIRECTORY, 'members.csv');
   await writeFile(path, content);
   const result = await runCli(

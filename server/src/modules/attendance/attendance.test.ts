@@ -179,7 +179,7 @@ describe('the edit window', () => {
 });
 
 describe("a student's view", () => {
-  async function createMarkedClass() {
+  async function createMarkedSectionFixture() {
     const server = await createAttendanceFixture();
     const classmate = await insertClassmate(server.campus, server.section.id);
     await server.sendMarks([
@@ -190,13 +190,13 @@ describe("a student's view", () => {
   }
 
   it("has only that student's mark", async () => {
-    const { student, listStatuses } = await createMarkedClass();
+    const { student, listStatuses } = await createMarkedSectionFixture();
 
     expect(await listStatuses(student)).toEqual(['late']);
   });
 
   it.each(['sessions', 'totals'])("counts only that student's marks in %s", async list => {
-    const { student, section } = await createMarkedClass();
+    const { student, section } = await createMarkedSectionFixture();
 
     const { body } = await student.api.get(`/sections/${section.id}/attendance/${list}`);
 

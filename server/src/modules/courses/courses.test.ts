@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdminSession } from '../../testing/adminSession';
+import { createAdminServer } from '../../testing/adminServer';
 import { insertCourse, insertSection, insertTerm } from '../../testing/factories';
 
 const courseInput = { code: 'IF2110', title: 'Struktur Data', credits: 3, unit: 'Informatika' };
@@ -9,7 +9,7 @@ describe('POST /courses', () => {
     { credits: 0, expectedIssue: { reason: 'too_small', limit: 1 } },
     { credits: 7, expectedIssue: { reason: 'too_large', limit: 6 } },
   ])('refuses $credits credits', async ({ credits, expectedIssue }) => {
-    const { admin } = await createAdminSession();
+    const { admin } = await createAdminServer();
 
     const response = await admin.api.post('/courses', { ...courseInput, credits });
 
@@ -17,7 +17,7 @@ describe('POST /courses', () => {
   });
 
   it('refuses a code that differs only in case', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     await insertCourse(campus, { code: 'if2110' });
 
     const response = await admin.api.post('/courses', courseInput);
@@ -28,7 +28,7 @@ describe('POST /courses', () => {
 
 describe('GET /courses', () => {
   it.each(['struktur', 'if21'])('finds a course by "%s"', async query => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const course = await insertCourse(campus, courseInput);
     await insertCourse(campus, { code: 'MA1201', title: 'Kalkulus II' });
 
@@ -40,7 +40,7 @@ describe('GET /courses', () => {
 
 describe('GET /courses/:id/sections', () => {
   it('continues after nextCursor, latest term first and then by name', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const { id: courseId } = await insertCourse(campus);
     const pastTerm = await insertTerm(campus, { startDate: '2026-08-31', isActive: false });
     const pastSection = await insertSection(campus, { courseId, termId: pastTerm.id });
@@ -56,7 +56,7 @@ describe('GET /courses/:id/sections', () => {
 
 describe('PATCH /courses/:id', () => {
   it('changes only the fields sent', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const course = await insertCourse(campus);
 
     const response = await admin.api.patch(`/courses/${course.id}`, { credits: 4 });
@@ -67,7 +67,7 @@ describe('PATCH /courses/:id', () => {
 
 describe('DELETE /courses/:id', () => {
   it('deletes a course without sections', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const course = await insertCourse(campus);
 
     await admin.api.delete(`/courses/${course.id}`);
@@ -76,7 +76,7 @@ describe('DELETE /courses/:id', () => {
   });
 
   it('returns 409 course_has_sections for a course with a section', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const { courseId } = await insertSection(campus);
 
     const response = await admin.api.delete(`/courses/${courseId}`);

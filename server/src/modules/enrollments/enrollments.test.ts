@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdminSession } from '../../testing/adminSession';
+import { createAdminServer } from '../../testing/adminServer';
 import { insertAttendanceHistory } from '../../testing/courseworkFactories';
 import {
   insertMember,
@@ -14,7 +14,7 @@ const CONCURRENT_REQUEST_COUNT = 8;
 
 /** `student` is enrolled in `section`, which has `meeting`. */
 async function createEnrollmentFixture(sectionOverrides = {}) {
-  const { campus, admin } = await createAdminSession();
+  const { campus, admin } = await createAdminServer();
   return {
     campus,
     admin,
@@ -145,7 +145,7 @@ describe('POST /enrollments', () => {
   });
 
   it("restores a re-enrolled student's scores", async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const { section, student, enrollment } = await insertGradedSection(campus, {
       scores: [80, 90],
       isPublished: true,

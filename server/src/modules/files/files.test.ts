@@ -78,9 +78,13 @@ describe('storeUpload', () => {
 
   it('stores nothing when the body ends before its final boundary', async () => {
     const { storeRequest, listStoredFileIds } = await createUploader();
-    const complete = createUploadRequest(createPdfFile({ sizeBytes: 200_000 }));
-    const body = (await complete.arrayBuffer()).slice(0, 100_000);
-    const request = new Request(complete.url, { method: 'POST', headers: complete.headers, body });
+    const completeRequest = createUploadRequest(createPdfFile({ sizeBytes: 200_000 }));
+    const body = (await completeRequest.arrayBuffer()).slice(0, 100_000);
+    const request = new Request(completeRequest.url, {
+      method: 'POST',
+      headers: completeRequest.headers,
+      body,
+    });
 
     await expect(storeRequest(request)).rejects.toMatchObject({ code: 'validation_failed' });
 

@@ -1,6 +1,6 @@
 import { readSheet } from 'read-excel-file/node';
 import { describe, expect, it } from 'vitest';
-import { createAdminSession } from '../../testing/adminSession';
+import { createAdminServer } from '../../testing/adminServer';
 import { createUploadBody } from '../../testing/apiClient';
 import { insertEnrollment, insertMember } from '../../testing/factories';
 import { insertGradedSection } from '../../testing/gradeFactories';
@@ -8,21 +8,21 @@ import { createCsvFile } from '../../testing/csvFile';
 import { createXlsxFile } from '../../testing/xlsxFile';
 
 async function arrangeGradebook(options = {}) {
-  const { campus, admin } = await createAdminSession();
-  const graded = await insertGradedSection(campus, options);
-  const { api } = graded.lecturer;
-  const path = `/sections/${graded.section.id}/grades`;
+  const { campus, admin } = await createAdminServer();
+  const gradedSection = await insertGradedSection(campus, options);
+  const { api } = gradedSection.lecturer;
+  const path = `/sections/${gradedSection.section.id}/grades`;
   return {
-    ...graded,
+    ...gradedSection,
     admin,
     exportGradebook: async () => (await api.get(`${path}/export`)).body,
     exportTerm: async () =>
-      (await admin.api.get(`/terms/${graded.section.termId}/grades/export`)).body,
+      (await admin.api.get(`/terms/${gradedSection.section.termId}/grades/export`)).body,
     importScores: async (file, dryRun = 'false') =>
       (await api.post(`${path}/import`, createUploadBody(file, { dryRun }))).body,
     async listScores() {
       const [student] = (await api.get(path)).body.students;
-      return graded.components.map(({ id }) => student.scoreByComponentId[id]);
+      return gradedSection.components.map(({ id }) => student.scoreByComponentId[id]);
     },
   };
 }

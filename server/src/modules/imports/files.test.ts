@@ -10,7 +10,7 @@ import writeExcelFile from 'write-excel-file/node';
 import { streamWorkbookDownload } from '../../infrastructure/spreadsheets/streamWorkbook';
 import { createUploadBody } from '../../testing/apiClient';
 import { insertTerm } from '../../testing/factories';
-import { createImportSession } from '../../testing/importSession';
+import { createImportServer } from '../../testing/importServer';
 import { createCsvFile } from '../../testing/csvFile';
 import { createXlsxFile } from '../../testing/xlsxFile';
 
@@ -18,7 +18,7 @@ const HEADER = ['NIM', 'Nama', 'Email'];
 const VALID_FILE = createCsvFile('NIM,Nama,Email', '1,Made,made@kampus.example');
 
 async function importMembers(file) {
-  const { importFile, listItems } = await createImportSession();
+  const { importFile, listItems } = await createImportServer();
   const report = await importFile('members', file);
   return { report, students: await listItems('/members?role=student') };
 }
@@ -157,7 +157,7 @@ describe('XLSX', () => {
 
 describe('limits', () => {
   it('returns 413 for a file above 20 MB', async () => {
-    const { admin } = await createImportSession();
+    const { admin } = await createImportServer();
     const file = { name: 'data.csv', bytes: Buffer.alloc(MAX_FILE_SIZE_BYTES + 1, 'a') };
 
     const response = await admin.api.post('/imports/members', createUploadBody(file));
@@ -200,7 +200,7 @@ describe('templates', () => {
   ]);
 
   it.each(cases)('recognizes every column of the %s template in %s', async (kind, language) => {
-    const { campus, admin, importFile } = await createImportSession();
+    const { campus, admin, importFile } = await createImportServer();
     await insertTerm(campus);
     const template = await admin.api.get(`/imports/${kind}/template?language=${language}`);
 
@@ -212,7 +212,7 @@ describe('templates', () => {
 
 describe('jobs', () => {
   it('is a dry run unless dryRun is false', async () => {
-    const { admin, runDueJobs, listItems } = await createImportSession();
+    const { admin, runDueJobs, listItems } = await createImportServer();
     await admin.api.post('/imports/members', createUploadBody(VALID_FILE));
 
     await runDueJobs();
@@ -221,7 +221,7 @@ describe('jobs', () => {
   });
 
   it('reports the number of processed rows', async () => {
-    const { admin, runDueJobs } = await createImportSession();
+    const { admin, runDueJobs } = await createImportServer();
     const job = await admin.api.post('/imports/members', createUploadBody(VALID_FILE));
 
     await runDueJobs();
@@ -231,7 +231,7 @@ describe('jobs', () => {
   });
 
   it('keeps no file once the job has run', async () => {
-    const { importFile, listStoredFileIds } = await createImportSession();
+    const { importFile, listStoredFileIds } = await createImportServer();
 
     await importFile('members', VALID_FILE);
 
@@ -239,7 +239,7 @@ describe('jobs', () => {
   });
 
   it('keeps no file when the options are refused', async () => {
-    const { admin, listStoredFileIds } = await createImportSession();
+    const { admin, listStoredFileIds } = await createImportServer();
 
     await admin.api.post('/imports/members', createUploadBody(VALID_FILE, { termId: 'Genap' }));
 
@@ -247,7 +247,7 @@ describe('jobs', () => {
   });
 
   it('deletes the report after a day', async () => {
-    const { admin, clock, runDueJobs } = await createImportSession();
+    const { admin, clock, runDueJobs } = await createImportServer();
     const job = await admin.api.post('/imports/members', createUploadBody(VALID_FILE));
     clock.advanceTime(DAY_MS);
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { insertCampus, insertCourse, insertMember } from '../../testing/factories';
-import { createImportSession } from '../../testing/importSession';
+import { createImportServer } from '../../testing/importServer';
 import { createCsvFile } from '../../testing/csvFile';
 import { BATCH_SIZE } from './table/readTable';
 
@@ -13,7 +13,7 @@ function createMemberFile(...rows: string[]) {
 
 describe('members', () => {
   it('previews without saving in a dry run', async () => {
-    const { importFile, listItems } = await createImportSession();
+    const { importFile, listItems } = await createImportServer();
 
     const report = await importFile('members', createMemberFile(MADE_ROW), { dryRun: 'true' });
 
@@ -22,7 +22,7 @@ describe('members', () => {
   });
 
   it('saves nothing when a row after the first batch has an error', async () => {
-    const { importFile, listItems } = await createImportSession();
+    const { importFile, listItems } = await createImportServer();
     const rows = Array.from(
       { length: BATCH_SIZE },
       (_value, index) => `${index},Made,m${index}@kampus.example,Mahasiswa`,
@@ -35,7 +35,7 @@ describe('members', () => {
   });
 
   it('changes nothing when the same file is imported again', async () => {
-    const { importFile } = await createImportSession();
+    const { importFile } = await createImportServer();
     await importFile('members', createMemberFile(MADE_ROW));
 
     const report = await importFile('members', createMemberFile(MADE_ROW));
@@ -44,7 +44,7 @@ describe('members', () => {
   });
 
   it('updates only the filled cells of the member whose number matches without case', async () => {
-    const { campus, importFile, listItems } = await createImportSession();
+    const { campus, importFile, listItems } = await createImportServer();
     await insertMember(campus, MADE);
 
     await importFile('members', createMemberFile('a1,Made Wirawan,,,'));
@@ -55,7 +55,7 @@ describe('members', () => {
   });
 
   it('reads a dash as a blank cell', async () => {
-    const { campus, importFile } = await createImportSession();
+    const { campus, importFile } = await createImportServer();
     await insertMember(campus, MADE);
 
     const report = await importFile('members', createMemberFile('A1,Made,-,-,-'));
@@ -64,7 +64,7 @@ describe('members', () => {
   });
 
   it("does not match another institution's member", async () => {
-    const { campus, importFile } = await createImportSession();
+    const { campus, importFile } = await createImportServer();
     await insertMember(await insertCampus(campus), MADE);
 
     const report = await importFile('members', createMemberFile(MADE_ROW));
@@ -73,7 +73,7 @@ describe('members', () => {
   });
 
   it('audits a change under the name of the admin', async () => {
-    const { campus, admin, importFile, listItems } = await createImportSession();
+    const { campus, admin, importFile, listItems } = await createImportServer();
     await insertMember(campus, MADE);
 
     await importFile('members', createMemberFile('A1,,,,Farmasi'));
@@ -84,7 +84,7 @@ describe('members', () => {
   });
 
   it('names the earlier row of an email that repeats in another case', async () => {
-    const { importFile } = await createImportSession();
+    const { importFile } = await createImportServer();
 
     const report = await importFile(
       'members',
@@ -97,7 +97,7 @@ describe('members', () => {
   });
 
   it('names the member who already has an email', async () => {
-    const { campus, importFile } = await createImportSession();
+    const { campus, importFile } = await createImportServer();
     await insertMember(campus, MADE);
 
     const report = await importFile(
@@ -112,7 +112,7 @@ describe('members', () => {
     ['role_change', { role: 'lecturer' }],
     ['reactivation', { active: false }],
   ])('lists and skips a %s', async (expectedCode, laterState) => {
-    const { campus, importFile, listItems } = await createImportSession();
+    const { campus, importFile, listItems } = await createImportServer();
     await insertMember(campus, { ...MADE, ...laterState });
 
     const report = await importFile('members', createMemberFile(`${MADE_ROW},Ya`));
@@ -122,7 +122,7 @@ describe('members', () => {
   });
 
   it('deactivates a member', async () => {
-    const { campus, importFile } = await createImportSession();
+    const { campus, importFile } = await createImportServer();
     const member = await insertMember(campus, MADE);
 
     await importFile('members', createMemberFile(`${MADE_ROW},Tidak`));
@@ -131,7 +131,7 @@ describe('members', () => {
   });
 
   it('refuses a file that deactivates every admin', async () => {
-    const { campus, admin, importFile } = await createImportSession();
+    const { campus, admin, importFile } = await createImportServer();
     const admins = [admin, await insertMember(campus, { role: 'admin' })];
 
     const report = await importFile(
@@ -150,7 +150,7 @@ describe('courses', () => {
   const HEADER = 'Kode MK;Mata Kuliah;SKS;Prodi';
 
   it('creates a course', async () => {
-    const { importFile, listItems } = await createImportSession();
+    const { importFile, listItems } = await createImportServer();
 
     await importFile('courses', createCsvFile(HEADER, 'HK101;Hukum Adat;3,00;Hukum'));
 
@@ -160,7 +160,7 @@ describe('courses', () => {
   });
 
   it('updates only the filled cells', async () => {
-    const { campus, importFile, listItems } = await createImportSession();
+    const { campus, importFile, listItems } = await createImportServer();
     const course = await insertCourse(campus, { code: 'IF101' });
 
     await importFile('courses', createCsvFile(HEADER, 'if101;;4;'));
@@ -169,7 +169,7 @@ describe('courses', () => {
   });
 
   it("applies the form's limit to credits", async () => {
-    const { importFile } = await createImportSession();
+    const { importFile } = await createImportServer();
 
     const report = await importFile('courses', createCsvFile(HEADER, 'HK101;Hukum Adat;7;'));
 

@@ -7,7 +7,7 @@ import {
   insertSection,
   insertTerm,
 } from '../../testing/factories';
-import { createImportSession } from '../../testing/importSession';
+import { createImportServer } from '../../testing/importServer';
 import { createCsvFile } from '../../testing/csvFile';
 import { createXlsxFile } from '../../testing/xlsxFile';
 import { runImport } from './runImport';
@@ -26,8 +26,8 @@ function createEnrollmentFile(...rows: string[]) {
 
 /** An active term with the course IF1, the lecturer L1 and the students S1 and S2. */
 async function arrangeCampus() {
-  const session = await createImportSession();
-  const { campus } = session;
+  const fixture = await createImportServer();
+  const { campus } = fixture;
   await insertTerm(campus);
   const course = await insertCourse(campus, { code: 'IF1' });
   const lecturer = await insertMember(campus, { role: 'lecturer', memberNumber: 'L1' });
@@ -47,10 +47,10 @@ async function arrangeCampus() {
     return section;
   }
   return {
-    ...session,
+    ...fixture,
     students,
     addSection,
-    listSections: () => session.listItems('/sections?scope=all'),
+    listSections: () => fixture.listItems('/sections?scope=all'),
   };
 }
 
@@ -165,10 +165,10 @@ describe('sections', () => {
 
 describe('rescheduling sections that share students', () => {
   async function arrangeSharedSections() {
-    const session = await arrangeCampus();
-    await session.addSection({ name: 'A', meetings: [MONDAY], enrolled: session.students });
-    await session.addSection({ name: 'B', meetings: [TUESDAY], enrolled: session.students });
-    return session;
+    const fixture = await arrangeCampus();
+    await fixture.addSection({ name: 'A', meetings: [MONDAY], enrolled: fixture.students });
+    await fixture.addSection({ name: 'B', meetings: [TUESDAY], enrolled: fixture.students });
+    return fixture;
   }
 
   it('names the section that a new meeting overlaps', async () => {

@@ -20,7 +20,7 @@ const NEW_MEMBER = {
   unit: 'Farmasi',
 };
 
-async function createAdministeredCampus({ memberField = 'email' } = {}) {
+async function createAdministrationFixture({ memberField = 'email' } = {}) {
   const server = await createTestServer();
   const ssoSettings = { ...server.campus.ssoSettings, memberField };
   const campus = await insertCampus({ ...server.campus, ssoSettings });
@@ -29,7 +29,7 @@ async function createAdministeredCampus({ memberField = 'email' } = {}) {
 
 describe('POST /members', () => {
   it('creates an active member who cannot organize', async () => {
-    const { admin } = await createAdministeredCampus();
+    const { admin } = await createAdministrationFixture();
 
     const response = await admin.api.post('/members', NEW_MEMBER);
 
@@ -42,7 +42,7 @@ describe('POST /members', () => {
   it.each(['00123', '22/123456/TK/54321'])(
     'stores memberNumber %s as typed',
     async memberNumber => {
-      const { admin } = await createAdministeredCampus();
+      const { admin } = await createAdministrationFixture();
 
       const response = await admin.api.post('/members', { ...NEW_MEMBER, memberNumber });
 
@@ -54,7 +54,7 @@ describe('POST /members', () => {
     ['memberNumber', 'a11.2022.10001'],
     ['email', 'SITI@kampus.example'],
   ])('returns duplicate_value on %s when it differs only in case', async (field, existingValue) => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     await insertMember(campus, { [field]: existingValue });
 
     const response = await admin.api.post('/members', NEW_MEMBER);
@@ -66,7 +66,7 @@ describe('POST /members', () => {
   });
 
   it('accepts the memberNumber and email of a member of another institution', async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     await insertMember(await insertCampus(campus), NEW_MEMBER);
 
     const response = await admin.api.post('/members', NEW_MEMBER);
@@ -77,7 +77,7 @@ describe('POST /members', () => {
 
 describe('PATCH /members/:id', () => {
   it('keeps the fields that are not sent', async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const fields = { ...NEW_MEMBER, active: false, canOrganize: true };
     const { id } = await insertMember(campus, fields);
 
@@ -90,7 +90,7 @@ describe('PATCH /members/:id', () => {
   });
 
   it("applies a deactivation to the member's next request", async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const student = await insertMember(campus);
 
     await admin.api.patch(`/members/${student.id}`, { active: false });
@@ -99,7 +99,7 @@ describe('PATCH /members/:id', () => {
   });
 
   it("frees a deactivated member's seat in a future activity", async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const student = await insertMember(campus);
     const activity = await insertActivity(campus);
     await insertRegistration(campus, { activityId: activity.id, memberId: student.id });
@@ -110,7 +110,7 @@ describe('PATCH /members/:id', () => {
   });
 
   it("applies a demotion to the member's next request", async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const otherAdmin = await insertMember(campus, { role: 'admin' });
 
     await admin.api.patch(`/members/${otherAdmin.id}`, { role: 'lecturer' });
@@ -121,7 +121,7 @@ describe('PATCH /members/:id', () => {
 
 describe('the last active admin', () => {
   it.each([{ active: false }, { role: 'lecturer' }])('cannot be changed by %j', async update => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     await insertMember(campus, { role: 'admin', active: false });
 
     const response = await admin.api.patch(`/members/${admin.id}`, update);
@@ -130,7 +130,7 @@ describe('the last active admin', () => {
   });
 
   it('can be renamed', async () => {
-    const { admin } = await createAdministeredCampus();
+    const { admin } = await createAdministrationFixture();
 
     const response = await admin.api.patch(`/members/${admin.id}`, { fullName: 'Dewi' });
 
@@ -159,7 +159,7 @@ describe('a role change', () => {
     ['student', 'admin'],
     ['lecturer', 'student'],
   ])("returns role_in_use from a current section's %s to %s", async (currentRole, role) => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const member = (await insertTaughtSection(campus))[currentRole];
 
     const response = await admin.api.patch(`/members/${member.id}`, { role });
@@ -168,7 +168,7 @@ describe('a role change', () => {
   });
 
   it("makes a current section's lecturer an admin", async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const { lecturer } = await insertTaughtSection(campus);
 
     const response = await admin.api.patch(`/members/${lecturer.id}`, { role: 'admin' });
@@ -183,7 +183,7 @@ describe('a role change', () => {
   ])(
     'returns $expectedStatus when the term ends on day $endDayOffset and isActive is $isActive',
     async ({ endDayOffset, isActive, expectedStatus }) => {
-      const { campus, admin } = await createAdministeredCampus();
+      const { campus, admin } = await createAdministrationFixture();
       const term = await insertTerm(campus, {
         isActive,
         endDate: getCampusDate(campus, endDayOffset),
@@ -197,7 +197,7 @@ describe('a role change', () => {
   );
 
   it('ignores a dropped enrollment', async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const student = await insertMember(campus);
     const section = await insertSection(campus);
     await insertEnrollment(campus, {
@@ -224,7 +224,7 @@ describe('ssoSubject', () => {
     ['email', { email: 'baru@kampus.example' }],
     ['memberNumber', { memberNumber: '00123' }],
   ])('is cleared with the sessions when the matched %s changes', async (memberField, update) => {
-    const { campus, admin } = await createAdministeredCampus({ memberField });
+    const { campus, admin } = await createAdministrationFixture({ memberField });
     const member = await insertMember(campus, { ssoSubject: 'subject-1' });
 
     await admin.api.patch(`/members/${member.id}`, update);
@@ -240,7 +240,7 @@ describe('ssoSubject', () => {
     ['memberNumber', { email: 'baru@kampus.example' }],
     ['memberNumber', { memberNumber: 'a11.2022.10001' }],
   ])('is kept when %s is matched and the update is %j', async (memberField, update) => {
-    const { campus, admin } = await createAdministeredCampus({ memberField });
+    const { campus, admin } = await createAdministrationFixture({ memberField });
     const member = await insertMember(campus, { ...NEW_MEMBER, ssoSubject: 'subject-1' });
 
     await admin.api.patch(`/members/${member.id}`, update);
@@ -249,7 +249,7 @@ describe('ssoSubject', () => {
   });
 
   it("is cleared with the sessions by an admin's reset", async () => {
-    const { campus, admin } = await createAdministeredCampus();
+    const { campus, admin } = await createAdministrationFixture();
     const member = await insertMember(campus, { ssoSubject: 'subject-1' });
 
     await admin.api.delete(`/members/${member.id}/sso-subject`);

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@sivitas/contract';
 import { describe, expect, it } from 'vitest';
-import { createAdminSession } from '../../testing/adminSession';
+import { createAdminServer } from '../../testing/adminServer';
 import { insertAssignment, submitFile } from '../../testing/courseworkFactories';
 import {
   getTimestamp,
@@ -42,7 +42,7 @@ describe('GET /sections', () => {
   });
 
   it('lists only the sections that an admin teaches', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const section = await insertSection(campus, { lecturerId: admin.id });
     await insertSection(campus);
 
@@ -68,7 +68,7 @@ describe('GET /sections', () => {
   });
 
   it.each(['own', 'all'])('continues the scope %s after nextCursor, by title', async scope => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const { id: courseId } = await insertCourse(campus, { title: 'Kalkulus II' });
     const lastSection = await insertSection(campus, { courseId, lecturerId: admin.id });
     await insertSection(campus, { lecturerId: admin.id });
@@ -80,7 +80,7 @@ describe('GET /sections', () => {
   });
 
   it('searches the course and the lecturer together with scope=all', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const { section } = await insertTaughtSection(campus);
     await insertSection(campus);
 
@@ -118,7 +118,7 @@ describe('a dropped student', () => {
 
 describe('GET /sections/:id', () => {
   it('reports a section of an ended, inactive term as archived', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const section = await insertPastSection(campus);
 
     const response = await admin.api.get(`/sections/${section.id}`);

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdminSession } from '../../testing/adminSession';
+import { createAdminServer } from '../../testing/adminServer';
 import {
   insertAssignment,
   insertAttendanceHistory,
@@ -19,9 +19,9 @@ import { insertGradedSection } from '../../testing/gradeFactories';
 const mondayMeeting = { weekday: 1, start: '08:00', end: '09:40', room: 'B 204' };
 
 async function createSectionFixture(sectionOverrides = {}) {
-  const session = await createAdminSession();
-  const taught = await insertTaughtSection(session.campus, sectionOverrides);
-  return { ...session, ...taught, path: `/sections/${taught.section.id}` };
+  const fixture = await createAdminServer();
+  const taughtSection = await insertTaughtSection(fixture.campus, sectionOverrides);
+  return { ...fixture, ...taughtSection, path: `/sections/${taughtSection.section.id}` };
 }
 
 describe('POST /sections', () => {
@@ -151,14 +151,14 @@ describe('PATCH /sections/:id', () => {
 describe('DELETE /sections/:id', () => {
   /** The section holds one material, one submission, one attendance mark and one post. */
   async function createSessionWithContent() {
-    const session = await createSectionFixture();
-    const { campus, lecturer, student, section } = session;
+    const fixture = await createSectionFixture();
+    const { campus, lecturer, student, section } = fixture;
     await uploadMaterial(lecturer, section.id);
     await submitFile(student, (await insertAssignment(campus, { sectionId: section.id })).id);
     await insertAttendanceHistory(student, section, ['present']);
     const thread = await startThread(student, { scope: 'section', scopeId: section.id });
     await addPost(student, thread.id, 'Mengapa?');
-    return session;
+    return fixture;
   }
 
   it('deletes a section that has only enrollments without confirmation', async () => {
@@ -191,7 +191,7 @@ describe('DELETE /sections/:id', () => {
   });
 
   it('returns 409 section_has_grades for a graded section, even when confirmed', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const { section } = await insertGradedSection(campus, { scores: [80] });
 
     const response = await admin.api.delete(`/sections/${section.id}?confirm=true`);

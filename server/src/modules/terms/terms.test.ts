@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createAdminSession } from '../../testing/adminSession';
+import { createAdminServer } from '../../testing/adminServer';
 import { insertTerm } from '../../testing/factories';
 
 const termInput = { name: '2027/2028 Ganjil', startDate: '2027-08-30', endDate: '2027-12-19' };
@@ -11,7 +11,7 @@ async function listActiveTermIds(admin) {
 
 describe('POST /terms', () => {
   it("makes the institution's first term active", async () => {
-    const { admin } = await createAdminSession();
+    const { admin } = await createAdminServer();
 
     const response = await admin.api.post('/terms', termInput);
 
@@ -19,7 +19,7 @@ describe('POST /terms', () => {
   });
 
   it('leaves a later term inactive', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     await insertTerm(campus);
 
     const response = await admin.api.post('/terms', termInput);
@@ -28,7 +28,7 @@ describe('POST /terms', () => {
   });
 
   it('returns 409 duplicate_value on name when the name differs only in case', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     await insertTerm(campus, { name: '2027/2028 GANJIL' });
 
     const response = await admin.api.post('/terms', termInput);
@@ -42,7 +42,7 @@ describe('POST /terms', () => {
 
 describe('PATCH /terms/:id', () => {
   it('refuses an endDate before the stored startDate', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const term = await insertTerm(campus, termInput);
 
     const response = await admin.api.patch(`/terms/${term.id}`, { endDate: '2027-08-29' });
@@ -53,7 +53,7 @@ describe('PATCH /terms/:id', () => {
 
 describe('POST /terms/:id/activate', () => {
   it('deactivates the previous term', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     await insertTerm(campus);
     const nextTerm = await insertTerm(campus, { isActive: false });
 
@@ -63,7 +63,7 @@ describe('POST /terms/:id/activate', () => {
   });
 
   it('accepts concurrent activations and leaves one term active', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const terms = await Promise.all(
       Array.from({ length: 8 }, () => insertTerm(campus, { isActive: false })),
     );
@@ -79,7 +79,7 @@ describe('POST /terms/:id/activate', () => {
 
 describe('GET /terms', () => {
   it('continues after nextCursor, latest first', async () => {
-    const { campus, admin } = await createAdminSession();
+    const { campus, admin } = await createAdminServer();
     const earlierTerm = await insertTerm(campus);
     await insertTerm(campus, { ...termInput, isActive: false });
     const firstPage = await admin.api.get('/terms?limit=1');

@@ -2,7 +2,7 @@ import { insertMember } from './factories';
 import { createTestServer } from './testServer';
 
 /** A test server whose institution has one admin. */
-export async function createAdminSession() {
+export async function createAdminServer() {
   const server = await createTestServer();
   return { ...server, admin: await insertMember(server.campus, { role: 'admin' }) };
 }

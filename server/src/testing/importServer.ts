@@ -1,11 +1,11 @@
 import type { ImportKind, ImportReport } from '@sivitas/contract';
-import { createAdminSession } from './adminSession';
+import { createAdminServer } from './adminServer';
 import { createUploadBody, type TestFile } from './apiClient';
 
-/** An admin session that can run an import to its end. */
-export async function createImportSession() {
-  const session = await createAdminSession();
-  const { api } = session.admin;
+/** A test server with one admin, and a function that runs an import to completion. */
+export async function createImportServer() {
+  const server = await createAdminServer();
+  const { api } = server.admin;
 
   async function importFile(
     kind: ImportKind,
@@ -16,12 +16,12 @@ export async function createImportSession() {
       `/imports/${kind}`,
       createUploadBody(file, { dryRun: 'false', ...fields }),
     );
-    await session.runDueJobs();
+    await server.runDueJobs();
     return (await api.get(`/import-jobs/${job.body.id}`)).body.report;
   }
 
   return {
-    ...session,
+    ...server,
     importFile,
     listItems: async (path: string) => (await api.get(path)).body.items,
   };
