@@ -56,7 +56,19 @@ it('repeats the X-Request-Id header in an error body', async () => {
   });
 });
 
-it('logs the route pattern and neither the token nor the query', async () => {
+it('logs the route pattern', async () => {
+  const lines: string[] = [];
+  const { campus } = await createTestServer({
+    logger: pino({}, { write: line => lines.push(line) }),
+  });
+  const member = await insertMember(campus);
+
+  await member.api.get(`/members/${member.id}`);
+
+  expect(JSON.parse(lines[0])).toMatchObject({ route: '/members/:id', status: 200 });
+});
+
+it('logs neither the token nor the query', async () => {
   const lines: string[] = [];
   const { campus } = await createTestServer({
     logger: pino({}, { write: line => lines.push(line) }),
@@ -65,7 +77,6 @@ it('logs the route pattern and neither the token nor the query', async () => {
 
   await member.api.get(`/members/${member.id}?code=secret-code`);
 
-  expect(JSON.parse(lines[0])).toMatchObject({ route: '/members/:id', status: 200 });
   expect(lines.join()).not.toMatch(new RegExp(`secret-code|${member.token}`));
 });
 

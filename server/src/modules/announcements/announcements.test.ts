@@ -116,14 +116,22 @@ it('omits an announcement older than 30 days from the recent unread ones', async
 });
 
 describe('POST /announcements', () => {
-  it('posts and emails once when requests repeat an id concurrently', async () => {
+  it('posts once when requests repeat an id concurrently', async () => {
+    const { admin } = await createFixture();
+    const input = { id: randomUUID(), sendEmail: true };
+
+    await Promise.all([1, 2, 3].map(() => postAnnouncement(admin, input)));
+
+    expect(await listIds(admin)).toEqual([input.id]);
+  });
+
+  it('emails once when requests repeat an id concurrently', async () => {
     const { admin, runDueJobs, sentMessages } = await createFixture();
     const input = { id: randomUUID(), sendEmail: true };
 
     await Promise.all([1, 2, 3].map(() => postAnnouncement(admin, input)));
     await runDueJobs();
 
-    expect(await listIds(admin)).toEqual([input.id]);
     expect(sentMessages.filter(({ to }) => to.address === admin.email)).toHaveLength(1);
   });
 

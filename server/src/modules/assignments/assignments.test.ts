@@ -83,13 +83,19 @@ describe('POST /assignments/:id/submissions', () => {
     expect(response).toMatchObject({ status: 201, body: { late: true } });
   });
 
-  it('replaces the earlier submission and its file before dueAt', async () => {
-    const { student, assignment, listSubmissions, listStoredFileIds } =
-      await createSubmissionFixture();
+  it('replaces the earlier submission before dueAt', async () => {
+    const { student, assignment, listSubmissions } = await createSubmissionFixture();
 
     await submitFile(student, assignment.id, { file: createPdfFile({ name: 'revisi.pdf' }) });
 
     expect(await listSubmissions()).toMatchObject([{ fileName: 'revisi.pdf', late: false }]);
+  });
+
+  it('deletes the file of a replaced submission', async () => {
+    const { student, assignment, listStoredFileIds } = await createSubmissionFixture();
+
+    await submitFile(student, assignment.id, { file: createPdfFile({ name: 'revisi.pdf' }) });
+
     expect(await listStoredFileIds()).toHaveLength(1);
   });
 

@@ -51,22 +51,32 @@ describe('GET /activities/:id/waitlist', () => {
 });
 
 describe('GET /activities/:id/registrations/export', () => {
-  it('writes the member number and name as text, and times in campus time', async () => {
+  it('writes a registrant in one row, in campus time', async () => {
     const { organizer, path, markCheckIn } = await createSeminar({
-      registrantColumns: { memberNumber: '00123', fullName: '=1+1' },
+      registrantColumns: { memberNumber: '26001', fullName: 'Made' },
     });
     await markCheckIn({ markedAt: '2027-03-09T02:05:00Z' });
 
     const { body } = await organizer.api.get(`${path}/registrations/export?language=en`);
 
     expect((await readSheet(body))[1]).toEqual([
-      '00123',
-      '=1+1',
+      '26001',
+      'Made',
       'Teknik Informatika',
       '2027-03-09 09:41',
       'Yes',
       '2027-03-09 09:05',
     ]);
+  });
+
+  it('writes the member number and name as text', async () => {
+    const { organizer, path } = await createSeminar({
+      registrantColumns: { memberNumber: '00123', fullName: '=1+1' },
+    });
+
+    const { body } = await organizer.api.get(`${path}/registrations/export`);
+
+    expect((await readSheet(body))[1].slice(0, 2)).toEqual(['00123', '=1+1']);
   });
 });
 

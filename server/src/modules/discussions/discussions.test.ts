@@ -193,13 +193,21 @@ describe('PATCH /posts/:id', () => {
 });
 
 describe('DELETE /posts/:id', () => {
-  it('removes the body from the posts and from the excerpt', async () => {
-    const { student, lecturer, thread, listPath } = await createThreadFixture();
+  it('removes the body from the posts', async () => {
+    const { student, lecturer, thread } = await createThreadFixture();
     const post = await addPost(student, thread.id, 'Kunci jawaban');
 
     await lecturer.api.delete(`/posts/${post.id}`);
 
     expect(await listPostBodies(lecturer, thread.id)).toEqual(['']);
+  });
+
+  it("removes the body from the thread's excerpt", async () => {
+    const { student, lecturer, thread, listPath } = await createThreadFixture();
+    const post = await addPost(student, thread.id, 'Kunci jawaban');
+
+    await lecturer.api.delete(`/posts/${post.id}`);
+
     expect((await lecturer.api.get(listPath)).body.items).toMatchObject([{ excerpt: '' }]);
   });
 

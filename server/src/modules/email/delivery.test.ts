@@ -91,12 +91,19 @@ describe('a campus announcement with email', () => {
     expect(listRecipients()).toEqual(ADDRESSES);
   });
 
-  it('deletes sent rows and keeps their count', async () => {
-    const { campus, runJob, getDelivery } = await createMailing();
+  it('deletes the outbox rows of sent messages', async () => {
+    const { campus, runJob } = await createMailing();
 
     await runJob();
 
     expect(await campus.database.queryRows('SELECT id FROM email_outbox')).toEqual([]);
+  });
+
+  it('counts the sent messages', async () => {
+    const { runJob, getDelivery } = await createMailing();
+
+    await runJob();
+
     expect(await getDelivery()).toMatchObject({ status: 'sent', sentCount: 5 });
   });
 
@@ -200,13 +207,21 @@ describe('a refused recipient', () => {
 });
 
 describe('an SMTP outage', () => {
-  it('leaves the announcement posted and emailed false', async () => {
-    const { smtp, runJob, getAnnouncement, getDelivery } = await createMailing();
+  it('leaves emailed false', async () => {
+    const { smtp, runJob, getAnnouncement } = await createMailing();
     await smtp.close();
 
     await runJob();
 
     expect(await getAnnouncement()).toMatchObject({ title: 'Jadwal UTS', emailed: false });
+  });
+
+  it('reports the delivery as paused', async () => {
+    const { smtp, runJob, getDelivery } = await createMailing();
+    await smtp.close();
+
+    await runJob();
+
     expect(await getDelivery()).toMatchObject({ status: 'paused', pendingCount: 5 });
   });
 

@@ -59,8 +59,8 @@ describe('gradebook', () => {
     });
   });
 
-  it('previews each old and new score without saving', async () => {
-    const { student, importScores, listScores } = await arrangeGradebook({ scores: [70] });
+  it('previews each old and new score', async () => {
+    const { student, importScores } = await arrangeGradebook({ scores: [70] });
 
     const report = await importScores(
       await createXlsxFile(['NIM', 'uts', 'UAS (60%)'], [student.memberNumber, '85,5', 90]),
@@ -71,6 +71,16 @@ describe('gradebook', () => {
       { column: 'UTS', from: 70, to: 85.5 },
       { column: 'UAS', from: null, to: 90 },
     ]);
+  });
+
+  it('saves no score in a dry run', async () => {
+    const { student, importScores, listScores } = await arrangeGradebook({ scores: [70] });
+
+    await importScores(
+      await createXlsxFile(['NIM', 'uts', 'UAS (60%)'], [student.memberNumber, '85,5', 90]),
+      'true',
+    );
+
     expect(await listScores()).toEqual([70, undefined]);
   });
 

@@ -213,13 +213,21 @@ describe('rescheduling sections that share students', () => {
 });
 
 describe('enrollments', () => {
-  it('enrolls the students and counts their seats', async () => {
-    const { importFile, addSection, listItems, listSections } = await arrangeCampus();
+  it('enrolls the students', async () => {
+    const { importFile, addSection, listItems } = await arrangeCampus();
     const section = await addSection();
 
     await importFile('enrollments', createEnrollmentFile('S1,IF1,A', 's2,if1,a'));
 
     expect(await listItems(`/sections/${section.id}/enrollments`)).toHaveLength(2);
+  });
+
+  it('adds the new enrollments to enrollmentCount', async () => {
+    const { importFile, addSection, listSections } = await arrangeCampus();
+    const section = await addSection();
+
+    await importFile('enrollments', createEnrollmentFile('S1,IF1,A', 's2,if1,a'));
+
     expect(await listSections()).toMatchObject([{ enrollmentCount: 2 }]);
   });
 

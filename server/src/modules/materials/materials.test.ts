@@ -23,13 +23,21 @@ describe('POST /sections/:id/materials', () => {
     expect(response).toMatchObject({ status: 413, body: { code: 'file_too_large' } });
   });
 
-  it('returns the first material and keeps one file when id is replayed', async () => {
-    const { lecturer, section, listStoredFileIds } = await createSectionServer();
+  it('returns the first material when id is replayed', async () => {
+    const { lecturer, section } = await createSectionServer();
     const { body: first } = await uploadMaterial(lecturer, section.id);
 
     const replay = await uploadMaterial(lecturer, section.id, { id: first.id, title: 'Ulang' });
 
     expect(replay.body).toEqual(first);
+  });
+
+  it('stores no second file when id is replayed', async () => {
+    const { lecturer, section, listStoredFileIds } = await createSectionServer();
+    const { body: first } = await uploadMaterial(lecturer, section.id);
+
+    const replay = await uploadMaterial(lecturer, section.id, { id: first.id, title: 'Ulang' });
+
     expect(await listStoredFileIds()).toHaveLength(1);
   });
 

@@ -65,13 +65,21 @@ describe('PUT /me/photo', () => {
 });
 
 describe('DELETE /me/photo', () => {
-  it('clears photoUrl and deletes the file', async () => {
-    const { api, uploadPhoto, listStoredFileIds } = await createProfile();
+  it('clears photoUrl', async () => {
+    const { api, uploadPhoto } = await createProfile();
     await uploadPhoto();
 
     const response = await api.delete('/me/photo');
 
     expect(response.body.photoUrl).toBeNull();
+  });
+
+  it('deletes the file', async () => {
+    const { api, uploadPhoto, listStoredFileIds } = await createProfile();
+    await uploadPhoto();
+
+    const response = await api.delete('/me/photo');
+
     expect(await listStoredFileIds()).toEqual([]);
   });
 });
