@@ -9,6 +9,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { createContext, useContext } from 'react';
 import type { HttpClient } from '@data/http/httpClient';
 import type { PageRequest } from '@data/http/pagination';
 import { useServices } from '../useServices';
@@ -16,6 +17,9 @@ import { useServices } from '../useServices';
 export type ApiQuery<Data> = UseQueryResult<Data>;
 /** `data` holds the items of every loaded page. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+/** The age in milliseconds under which a subtree's queries do not reload when they are shown. */
+export const StaleTimeContext = createContext(0);
 
 interface CacheOptions {
   /** Keys of a section's or group's content start with `['section', id]` or `['group', id]`. */
@@ -28,6 +32,7 @@ interface CacheOptions {
 interface CommonOptions extends Omit<CacheOptions, 'retention'> {
   meta: Pick<CacheOptions, 'retention'>;
   gcTime: number;
+  staleTime: number;
   subscribed: boolean;
 }
 
@@ -36,6 +41,7 @@ function useCommonOptions({ retention, ...options }: CacheOptions): CommonOption
     ...options,
     meta: { retention },
     gcTime: retention === 'transient' ? MINUTE_MS : Infinity,
+    staleTime: useContext(StaleTimeContext),
     // A hidden screen neither reloads nor polls. It reloads when it is shown again.
     subscribed: useIsFocused(),
   };

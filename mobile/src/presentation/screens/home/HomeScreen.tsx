@@ -23,6 +23,7 @@ import {
 import { ActivityRow } from '../activities/ActivityRow';
 import { AnnouncementRow } from '../announcements/AnnouncementRow';
 import { RefusedWritesNotice } from '../pendingWrites/RefusedWritesNotice';
+import { HomePrefetch } from './HomePrefetch';
 import { HomeSchedule } from './HomeSchedule';
 import { TaskRow } from './TaskRow';
 
@@ -132,6 +133,7 @@ export function HomeScreen(): ReactNode {
             <RefusedWritesNotice writes={writes} />
             <HomeSchedule home={home} campusTime={campusTime} />
             <HomeSummaries home={home} />
+            <HomePrefetch home={home} />
           </>
         )}
       </QueryContent>

@@ -7,12 +7,13 @@ import {
   insertGroup,
   insertTaughtSection,
 } from '@sivitas/server/testing/factories';
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { pressButton } from '@testing/interactions';
 import {
   createTestCampus,
   renderApp,
   restartApp,
+  setOnline,
   testStack,
   waitUntilStored,
 } from '@testing/renderApp';
@@ -60,4 +61,44 @@ it('renders the cached Home before any response', async () => {
   await restartApp(device);
 
   expect(screen.getByText('Normalisasi skema')).toBeOnTheScreen();
+});
+
+describe('offline, after a visit to Home alone', () => {
+  async function restartOffline(member, cachedTexts) {
+    const device = await renderApp({ member });
+    for (const text of cachedTexts) await waitUntilStored(device, text);
+    await setOnline(device, false);
+    await restartApp(device);
+  }
+
+  it('opens the course of the next class', async () => {
+    await restartOffline(await createBusyStudent(), ['ownSections']);
+
+    await pressButton(/Gedung B 204/);
+
+    await waitFor(() => expect(screen.getByRole('tab', { name: 'Overview' })).toBeOnTheScreen());
+  });
+
+  it('opens the announcement feed', async () => {
+    await restartOffline(await createBusyStudent(), ['pageParams']);
+
+    await pressButton('See all: Unread announcements');
+
+    const feed = await screen.findByTestId('screen-Announcements');
+    expect(within(feed).getByText('Kuis diundur')).toBeOnTheScreen();
+  });
+
+  it("has the roster for today's attendance", async () => {
+    const campus = await createTestCampus();
+    const weekday = getWeekday(getCampusDate(campus, 0));
+    const { lecturer, student } = await insertTaughtSection(campus, {
+      meetings: [{ weekday, start: '08:00', end: '09:40', room: 'Gedung B 204' }],
+    });
+    await restartOffline(lecturer, ['ownSections', 'attendanceSessions', student.fullName]);
+    await pressButton(/Take attendance/);
+
+    await pressButton('Take attendance today');
+
+    await waitFor(() => expect(screen.getByText(student.fullName)).toBeOnTheScreen());
+  });
 });
