@@ -56,6 +56,14 @@ describe('the course list', () => {
     await waitFor(() => expect(screen.getByText('Kalkulus I')).toBeOnTheScreen());
   });
 
+  it('shows its load time offline', async () => {
+    const { student } = await createTaughtSection();
+
+    await restartOffline(student, 'courses');
+
+    await waitFor(() => expect(screen.getByText(/^Last loaded: /)).toBeOnTheScreen());
+  });
+
   it('counts the assignments that are due', async () => {
     const { campus, student, section } = await createTaughtSection();
     await insertAssignment(campus, { sectionId: section.id });
@@ -116,6 +124,14 @@ describe('the timetable', () => {
     await waitFor(() =>
       expect(screen.getByRole('tab', { name: 'Overview', selected: true })).toBeOnTheScreen(),
     );
+  });
+
+  it('shows its load time offline', async () => {
+    const { student } = await createTaughtSection();
+
+    await restartOffline(student, 'timetable');
+
+    await waitFor(() => expect(screen.getByText(/^Last loaded: /)).toBeOnTheScreen());
   });
 
   it('opens offline', async () => {

@@ -28,6 +28,13 @@ function openGradesTab(member, section) {
   return renderApp({ member, link: `courses/${section.id}?tab=grades` });
 }
 
+async function restartGradesOffline({ student, section }) {
+  const device = await openGradesTab(student, section);
+  await waitUntilStored(device, 'isSuperseded');
+  await setOnline(device, false);
+  await restartApp(device, { link: `courses/${section.id}?tab=grades` });
+}
+
 function getEditorLink(section) {
   return `courses/${section.id}/grades/edit`;
 }
@@ -226,13 +233,17 @@ describe("a student's grades", () => {
     await waitFor(() => expect(screen.getByText('Grades are not published yet')).toBeOnTheScreen());
   });
 
-  it('open offline after a restart, together with the transcript', async () => {
-    const { student, section } = await arrangeSection({ scores: [80, 80], isPublished: true });
-    const device = await openGradesTab(student, section);
-    await waitUntilStored(device, 'isSuperseded');
-    await setOnline(device, false);
+  it('show their load time after an offline restart', async () => {
+    const fixture = await arrangeSection({ scores: [80, 80], isPublished: true });
 
-    await restartApp(device, { link: `courses/${section.id}?tab=grades` });
+    await restartGradesOffline(fixture);
+
+    await waitFor(() => expect(screen.getByText(/^Last loaded: /)).toBeOnTheScreen());
+  });
+
+  it('open offline after a restart, together with the transcript', async () => {
+    await restartGradesOffline(await arrangeSection({ scores: [80, 80], isPublished: true }));
+
     await pressButton(/Transcript/);
 
     await waitFor(() => expect(screen.getByText('IPS 3.50')).toBeOnTheScreen());
