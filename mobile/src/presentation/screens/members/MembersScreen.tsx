@@ -1,7 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
-import { OnlineButton, Screen, ScreenHeader, SegmentedControl } from '@presentation/components';
+import {
+  IconButton,
+  OnlineButton,
+  Screen,
+  ScreenHeader,
+  SegmentedControl,
+} from '@presentation/components';
 import { MemberDirectory } from './MemberDirectory';
 
 const STATUS_FILTERS = ['all', 'active', 'inactive'] as const;
@@ -12,7 +18,16 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode
   return (
     <Screen
       header={
-        <ScreenHeader title={t('members.title')}>
+        <ScreenHeader
+          title={t('members.title')}
+          actions={
+            <IconButton
+              icon="file-table-outline"
+              label={t('imports.reviewTitle.members')}
+              onPress={() => navigation.navigate('Import')}
+            />
+          }
+        >
           <SegmentedControl
             choices={STATUS_FILTERS.map(value => ({
               value,
