@@ -46,8 +46,16 @@ export function TermFigures({
         </Text>
       </Column>
       <Row gap="sm" align="flex-start">
-        <Stat isOnHero value={formatNumber(activeMemberCount)} label={t('admin.figures.members')} />
-        <Stat isOnHero value={formatNumber(sectionCount)} label={t('admin.figures.sections')} />
+        <Stat
+          isOnHero
+          value={formatNumber(activeMemberCount)}
+          label={t('admin.figures.members', { count: activeMemberCount })}
+        />
+        <Stat
+          isOnHero
+          value={formatNumber(sectionCount)}
+          label={t('admin.figures.sections', { count: sectionCount })}
+        />
         <Stat isOnHero value={`${filledPercentage}%`} label={t('admin.figures.seatsFilled')} />
       </Row>
     </Hero>

@@ -48,12 +48,12 @@ function TranscriptHero({ transcript }: { transcript: Transcript }): ReactNode {
         <Stat
           isOnHero
           value={formatNumber(countedGrades.length)}
-          label={t('grades.transcript.courseCount')}
+          label={t('grades.transcript.courseCount', { count: countedGrades.length })}
         />
         <Stat
           isOnHero
           value={formatNumber(terms.length)}
-          label={t('grades.transcript.termCount')}
+          label={t('grades.transcript.termCount', { count: terms.length })}
         />
       </Row>
     </Hero>

@@ -3,7 +3,13 @@ const en = {
   termWeek: 'week {{weekNumber}} of {{weekCount}}',
   termStarts: 'starts {{date}}',
   termEnded: 'ended {{date}}',
-  figures: { members: 'Members', sections: 'Sections', seatsFilled: 'Seats filled' },
+  figures: {
+    members_one: 'Member',
+    members_other: 'Members',
+    sections_one: 'Section',
+    sections_other: 'Sections',
+    seatsFilled: 'Seats filled',
+  },
   manage: 'Manage',
   records: 'Records',
   tools: {
@@ -36,7 +42,13 @@ const id: typeof en = {
   termWeek: 'minggu ke-{{weekNumber}} dari {{weekCount}}',
   termStarts: 'mulai {{date}}',
   termEnded: 'berakhir {{date}}',
-  figures: { members: 'Anggota', sections: 'Kelas', seatsFilled: 'Kuota terisi' },
+  figures: {
+    members_one: 'Anggota',
+    members_other: 'Anggota',
+    sections_one: 'Kelas',
+    sections_other: 'Kelas',
+    seatsFilled: 'Kuota terisi',
+  },
   manage: 'Kelola',
   records: 'Data',
   tools: {
