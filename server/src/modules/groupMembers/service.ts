@@ -12,6 +12,7 @@ import { assertCanManageGroup, assertCanReadGroup } from '../groups/access';
 import { findGroupRelation, lockGroup } from '../groups/repository';
 import { getGroup } from '../groups/service';
 import { attachPhotoUrl } from '../members/summary';
+import { updateInvitationReadTime } from '../notifications/repository';
 import { notifyMembers } from '../notifications/service';
 import {
   deleteInvitation,
@@ -95,11 +96,21 @@ export function inviteMember(
   });
 }
 
+/** Also marks the invitation's notification as read. Returns whether an invitation existed. */
+async function closeInvitation(
+  context: MemberContext,
+  groupId: string,
+  memberId: string,
+): Promise<boolean> {
+  await updateInvitationReadTime(context, groupId, memberId);
+  return deleteInvitation(context, groupId, memberId);
+}
+
 /** Without an invitation, `getGroup` admits a caller who has already joined and refuses others. */
 export function acceptInvitation(context: MemberContext, groupId: string): Promise<GroupDetail> {
   return runInTransaction(context, async transaction => {
     await lockGroup(transaction, groupId);
-    const wasInvited = await deleteInvitation(transaction, groupId, context.actor.id);
+    const wasInvited = await closeInvitation(transaction, groupId, context.actor.id);
     if (wasInvited) await insertMembership(transaction, groupId, context.actor.id);
     return getGroup(transaction, groupId);
   });
@@ -116,5 +127,5 @@ export async function removeInvitation(
   } else {
     await assertCanManageGroup(context, groupId);
   }
-  await deleteInvitation(context, groupId, memberId);
+  await closeInvitation(context, groupId, memberId);
 }

@@ -96,6 +96,24 @@ describe('invitations', () => {
     expect(body).toMatchObject({ invitees: [], memberIds: expect.arrayContaining([nonMember.id]) });
   });
 
+  it('marks the notification as read on acceptance', async () => {
+    const { owner, nonMember, group, groupPath } = await createGroupFixture();
+    await inviteToGroup(owner, group.id, nonMember);
+
+    await nonMember.api.post(`${groupPath}/invitations/me/accept`);
+
+    expect((await nonMember.api.get('/home')).body.unreadNotificationCount).toBe(0);
+  });
+
+  it('marks the notification as read on withdrawal', async () => {
+    const { owner, nonMember, group, groupPath } = await createGroupFixture();
+    await inviteToGroup(owner, group.id, nonMember);
+
+    await owner.api.delete(`${groupPath}/invitations/${nonMember.id}`);
+
+    expect((await nonMember.api.get('/home')).body.unreadNotificationCount).toBe(0);
+  });
+
   it('returns 403 for accepting a declined invitation', async () => {
     const { owner, nonMember, group, groupPath } = await createGroupFixture();
     await inviteToGroup(owner, group.id, nonMember);

@@ -52,6 +52,19 @@ export function updateReadTime(
   );
 }
 
+export async function updateInvitationReadTime(
+  { database, institutionId, now }: InstitutionContext,
+  groupId: string,
+  memberId: string,
+): Promise<void> {
+  await database.execute(
+    `UPDATE notifications SET read_at = $4
+     WHERE institution_id = $1 AND member_id = $2 AND read_at IS NULL
+       AND content->>'type' = 'group_invitation' AND (content->>'groupId')::uuid = $3`,
+    [institutionId, memberId, groupId, now],
+  );
+}
+
 export async function updateAllReadTimes({
   database,
   institutionId,
