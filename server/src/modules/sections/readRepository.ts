@@ -26,9 +26,11 @@ export const SECTION_COLUMNS = `section.id, section.course_id AS "courseId", sec
   section.enrollment_count AS "enrollmentCount", course.code AS "courseCode",
   course.title AS "courseTitle", course.credits, lecturer.full_name AS "lecturerName"`;
 
-export const SECTION_TABLES = `sections section
-  JOIN courses course ON course.institution_id = $1 AND course.id = section.course_id
-  JOIN members lecturer ON lecturer.institution_id = $1 AND lecturer.id = section.lecturer_id`;
+const LECTURER_JOIN =
+  'JOIN members lecturer ON lecturer.institution_id = $1 AND lecturer.id = section.lecturer_id';
+
+export const SECTION_TABLES = `sections section ${LECTURER_JOIN}
+  JOIN courses course ON course.institution_id = $1 AND course.id = section.course_id`;
 
 const TERM_COLUMNS = `term.name AS "termName", term.start_date AS "termStartDate"`;
 const TERM_JOIN = 'JOIN terms term ON term.institution_id = $1 AND term.id = section.term_id';
@@ -74,14 +76,22 @@ export async function selectTermSections(
   { database, institutionId }: InstitutionContext,
   { termId, query, cursor, limit }: SectionListQuery,
 ): Promise<Page<Section>> {
+  // The lateral join walks the courses in title order, so that the search stops at a full page.
   // matches_search is not inlined for a computed text, and would rebuild its patterns for each row.
-  const rows = await database.queryUnprepared<Section>(
-    `SELECT ${SECTION_COLUMNS} FROM ${SECTION_TABLES}
-     WHERE section.institution_id = $1 AND section.term_id = ${LISTED_TERM_ID}
-       AND ($3::text IS NULL
-         OR course.search_text || section.search_text || lecturer.sort_name
+  const rows = await database.querySearchResults<Section>(
+    query,
+    `SELECT section.* FROM courses course
+     CROSS JOIN LATERAL (
+       SELECT ${SECTION_COLUMNS} FROM sections section ${LECTURER_JOIN}
+       WHERE section.institution_id = $1 AND section.course_id = course.id
+         AND section.term_id = ${LISTED_TERM_ID}
+         AND ($3::text IS NULL OR course.search_text || section.search_text || lecturer.sort_name
            LIKE ALL (build_search_patterns($3)))
-       AND (course.title, section.name, section.id) > ($4, $5, $6)
+         AND (course.title, section.name, section.id) > ($4, $5, $6)
+       ORDER BY section.name, section.id
+       LIMIT $7
+     ) section
+     WHERE course.institution_id = $1 AND course.title >= $4
      ORDER BY course.title, section.name, section.id
      LIMIT $7`,
     [institutionId, termId, query || null, ...decodeSortKey(cursor), limit + 1],
