@@ -12,6 +12,7 @@ import {
   type ActivityRow,
   type StoredActivity,
 } from './activitySql';
+import { OVERLAPS } from './overlapSql';
 
 export interface ActivityAccess extends ActivityRow {
   /** When the caller took a seat or joined the waitlist. */
@@ -19,7 +20,9 @@ export interface ActivityAccess extends ActivityRow {
 }
 
 interface ActivityDetailRow
-  extends ActivityRow, Pick<ActivityDetail, 'checkInCount' | 'waitlistCount' | 'checkedInAt'> {
+  extends
+    ActivityRow,
+    Pick<ActivityDetail, 'checkInCount' | 'waitlistCount' | 'checkedInAt' | 'overlaps'> {
   organizer: MemberSummaryRow;
   coOrganizers: MemberSummaryRow[];
 }
@@ -51,10 +54,13 @@ export function findActivityDetail(
        (SELECT coalesce(json_agg(${buildMemberSummarySql('member')} ORDER BY sort_name), '[]')
         FROM activity_co_organizers co_organizer
         JOIN members member ON member.institution_id = $1 AND member.id = co_organizer.member_id
-        WHERE co_organizer.institution_id = $1 AND co_organizer.activity_id = $4) AS "coOrganizers"
+        WHERE co_organizer.institution_id = $1 AND co_organizer.activity_id = $4) AS "coOrganizers",
+       coalesce(
+         CASE WHEN activity.status <> 'cancelled' AND activity.end_at > $6 THEN ${OVERLAPS} END, '[]'
+       ) AS "overlaps"
      FROM activities activity ${CALLER_JOINS}
      WHERE ${IS_READABLE} AND activity.id = $4`,
-    [...listCallerValues(context), activityId],
+    [...listCallerValues(context), activityId, context.timezone, context.now],
   );
 }
 

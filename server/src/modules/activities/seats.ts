@@ -53,10 +53,14 @@ export async function registerForActivity(
   context: MemberContext,
   activityId: string,
 ): Promise<ActivityRegistration> {
-  const registration = await insertRegistration(context, activityId).catch(ignoreDuplicate);
-  if (registration) return registration;
+  // Reading first lets a full activity refuse with one query, which is most requests of a burst.
+  let activity = await assertCanReadActivity(context, activityId);
+  if (activity.registrationCount !== activity.capacity) {
+    const registration = await insertRegistration(context, activityId).catch(ignoreDuplicate);
+    if (registration) return registration;
+    activity = await assertCanReadActivity(context, activityId);
+  }
 
-  const activity = await assertCanReadActivity(context, activityId);
   if (activity.registrationStatus === 'registered') return toRegistration(context, activity);
   assertIsOpen(activity);
   throw new AppError(

@@ -4,7 +4,6 @@ import {
   canCreateActivities,
   completeActivityInputSchema,
   getActivityStatus,
-  hasActivityEnded,
   type Activity,
   type ActivityDetail,
   type ActivityInput,
@@ -27,7 +26,6 @@ import type { StoredActivity } from './activitySql';
 import { scheduleReminder } from './jobs';
 import { selectActivities } from './listRepository';
 import { notifyOfCancellation, notifyOfChange } from './notices';
-import { selectOverlaps } from './overlapRepository';
 import {
   findActivityDetail,
   findReadableActivity,
@@ -71,12 +69,10 @@ export async function getActivity(
   activityId: string,
 ): Promise<ActivityDetail> {
   const row = requireFound(await findActivityDetail(context, activityId), `activity ${activityId}`);
-  const isUpcoming = row.status !== 'cancelled' && !hasActivityEnded(row, context.now);
   return {
     ...toActivity(context, row),
     organizer: attachPhotoUrl(context, row.organizer),
     coOrganizers: row.coOrganizers.map(member => attachPhotoUrl(context, member)),
-    overlaps: isUpcoming ? await selectOverlaps(context, row) : [],
     shareUrl: `${context.config.publicUrl}/share/activities/${activityId}`,
   };
 }

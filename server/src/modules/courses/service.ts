@@ -44,8 +44,11 @@ export async function listCourseSections(
   courseId: string,
   query: PageQuery,
 ): Promise<Page<CourseSection>> {
-  const course = await getCourse(context, courseId);
-  return selectCourseSections(context, course.id, query);
+  assertIsAdmin(context);
+  const page = await selectCourseSections(context, courseId, query);
+  // Any row proves that the course exists, so only an empty page needs the not_found check.
+  if (page.items.length === 0) await getCourse(context, courseId);
+  return page;
 }
 
 export function createCourse(context: MemberContext, input: CourseInput): Promise<Course> {
