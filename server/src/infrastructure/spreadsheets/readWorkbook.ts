@@ -1,3 +1,8 @@
+// Maps the output of yauzl and sax to cells, because no XLSX library reads 200,000 rows correctly
+// in the 150 MB that the idle server leaves. Measured: read-excel-file 9.3 adds 358 MB, exceljs 4.4
+// 194 MB, excelts 10.2 172 MB, xlstream 2.5 138 MB and this reader 74 MB. exceljs and xlstream also
+// replace some non-ASCII characters with U+FFFD.
+
 import { MAX_COLUMN_COUNT, normalizeCellText, type Cell, type Sheet, type SheetRow } from './sheet';
 import { assertWithinLimit, WorkbookArchive } from './workbookArchive';
 import { readWorkbookParts, type WorkbookParts } from './workbookParts';
@@ -105,7 +110,6 @@ export function isZipArchive(bytes: Buffer): boolean {
   return bytes.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
 }
 
-/** Streams the sheets, because libraries that load a whole sheet exceed the server's memory. */
 export async function openWorkbook(bytes: Buffer): Promise<Sheet[]> {
   const archive = await WorkbookArchive.open(bytes);
   const parts = await readWorkbookParts(archive);

@@ -61,5 +61,5 @@ export async function exportAttendance(
     ...countColumns,
     { header: text.rate, width: 16, getValue: row => calculateAttendanceRatePct(row.counts) },
   ];
-  return createWorkbookDownload(`${text.title} ${courseCode} ${sectionName}`, columns, rows);
+  return createWorkbookDownload(`${text.title} ${courseCode} ${sectionName}`, columns, [rows]);
 }

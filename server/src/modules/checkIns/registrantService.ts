@@ -54,7 +54,7 @@ export async function exportRegistrants(
   const activity = await assertCanManageActivity(context, activityId);
   const columns = listRegistrantColumns(language, context.timezone);
   const rows = await selectAllRegistrants(context, activityId);
-  return createWorkbookDownload(activity.title, columns, rows);
+  return createWorkbookDownload(activity.title, columns, [rows]);
 }
 
 export async function listMessages(

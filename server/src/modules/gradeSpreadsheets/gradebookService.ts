@@ -39,7 +39,7 @@ export async function exportGradebook(
 ): Promise<Download> {
   const { courseCode, sectionName, components, students } = await getGradebook(context, sectionId);
   const columns: WorkbookColumn<GradebookStudent>[] = [
-    { header: 'NIM', width: 22, getValue: student => student.memberNumber },
+    { header: 'NIM', width: 22, isText: true, getValue: student => student.memberNumber },
     { header: 'Nama', width: 32, getValue: student => student.fullName },
     ...components.map(component => ({
       header: getComponentHeader(component),
@@ -47,7 +47,7 @@ export async function exportGradebook(
       getValue: (student: GradebookStudent) => student.scoreByComponentId[component.id] ?? null,
     })),
   ];
-  return createWorkbookDownload(`Nilai ${courseCode} ${sectionName}`, columns, students);
+  return createWorkbookDownload(`Nilai ${courseCode} ${sectionName}`, columns, [students]);
 }
 
 function planEntries(

@@ -6,8 +6,10 @@ import {
 } from '@sivitas/contract';
 import { assertIsAdmin, type MemberContext } from '../../context';
 import type { Download } from '../../http/downloads';
-import { streamWorkbookDownload } from '../../infrastructure/spreadsheets/streamWorkbook';
-import type { WorkbookColumn } from '../../infrastructure/spreadsheets/writeWorkbook';
+import {
+  createWorkbookDownload,
+  type WorkbookColumn,
+} from '../../infrastructure/spreadsheets/writeWorkbook';
 import { getTerm } from '../terms/service';
 import {
   selectFinalGrades,
@@ -61,7 +63,7 @@ export async function exportTermGrades(context: MemberContext, termId: string): 
     },
     { header: termGradeHeaders.finalScore, width: 12, getValue: row => row.finalScore },
   ];
-  return streamWorkbookDownload(
+  return createWorkbookDownload(
     `Nilai ${term.name}`,
     columns,
     readFinalGrades(context, sectionIds),

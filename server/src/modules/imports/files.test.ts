@@ -7,7 +7,7 @@ import {
 } from '@sivitas/contract';
 import { describe, expect, it } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
-import { streamWorkbookDownload } from '../../infrastructure/spreadsheets/streamWorkbook';
+import { createWorkbookDownload } from '../../infrastructure/spreadsheets/writeWorkbook';
 import { createUploadBody } from '../../testing/apiClient';
 import { insertTerm } from '../../testing/factories';
 import { createImportServer } from '../../testing/importServer';
@@ -175,7 +175,7 @@ describe('limits', () => {
 
   it('refuses 200,001 workbook rows before it checks any', async () => {
     const columns = [{ header: 'NIM', width: 10, getValue: () => 1 }];
-    const { content } = streamWorkbookDownload('data', columns, [Array(MAX_IMPORT_ROW_COUNT + 1)]);
+    const { content } = createWorkbookDownload('data', columns, [Array(MAX_IMPORT_ROW_COUNT + 1)]);
 
     const { report } = await importMembers({ name: 'data.xlsx', bytes: await buffer(content) });
 

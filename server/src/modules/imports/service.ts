@@ -11,7 +11,7 @@ import { assertIsAdmin, enqueueJob, runInTransaction, type MemberContext } from 
 import { requireFound } from '../../errors';
 import type { Download } from '../../http/downloads';
 import { readUpload } from '../../http/multipart';
-import { streamWorkbookDownload } from '../../infrastructure/spreadsheets/streamWorkbook';
+import { createWorkbookDownload } from '../../infrastructure/spreadsheets/writeWorkbook';
 import { parseInput } from '../../validation';
 import { scheduleFileCleanup } from '../files/cleanup';
 import { getTerm } from '../terms/service';
@@ -29,9 +29,10 @@ export function createImportTemplate(
   const columns = importTemplateHeaders[kind][language].map(header => ({
     header,
     width: 24,
+    isText: true,
     getValue: () => null,
   }));
-  return streamWorkbookDownload(kind, columns, []);
+  return createWorkbookDownload(kind, columns, []);
 }
 
 /** Stores the upload for a background job, because a large file outlasts a request's timeout. */
