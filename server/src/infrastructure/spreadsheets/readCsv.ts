@@ -21,6 +21,11 @@ async function* readChunks(bytes: Buffer): AsyncGenerator<Buffer> {
   }
 }
 
+/** With relax_quotes, csv-parse keeps the quotes of a field that has spaces after the closing one. */
+function decodeField(field: string): string | undefined {
+  return normalizeCellText(field.replace(/^"([^"]*)" +$/, '$1'));
+}
+
 async function* readRows(bytes: Buffer, delimiter: string): AsyncGenerator<SheetRow> {
   const parser = parse({
     bom: true,
@@ -36,7 +41,7 @@ async function* readRows(bytes: Buffer, delimiter: string): AsyncGenerator<Sheet
   try {
     for await (const record of records) {
       rowNumber += 1;
-      const cells = record.slice(0, MAX_COLUMN_COUNT).map(normalizeCellText);
+      const cells = record.slice(0, MAX_COLUMN_COUNT).map(decodeField);
       const cellCount = cells.findLastIndex(cell => cell !== undefined) + 1;
       if (cellCount > 0) yield { rowNumber, cells: cells.slice(0, cellCount) };
     }

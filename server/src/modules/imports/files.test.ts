@@ -51,6 +51,10 @@ describe('CSV', () => {
       ['NIM;NIP;Nama;Email;Peran;Prodi', ';007;Andrée, S.T.;a@kampus.example;mhs;Hukum'],
     ],
     [
+      'spaces around a quoted cell',
+      ['NIM,Nama,Email,Prodi', '007, "Andrée, S.T." ,a@kampus.example,"Hukum" '],
+    ],
+    [
       'a repeated header',
       ['NIM;Nama;Email;Prodi', '007;Andrée, S.T.;a@kampus.example;Hukum', 'NIM;Nama;Email;Prodi'],
     ],
