@@ -47,6 +47,12 @@ it("exits with 1 and prints an error's row, column and cause", async () => {
   });
 });
 
+it('does not list the valid rows of a refused file as saved', async () => {
+  const { stdout } = await importMembers(`${VALID_CONTENT}\n26002;Putu;putu`);
+
+  expect(stdout).toContain('Would be created:\n  row 2: Made (26001)');
+});
+
 it('refuses a file above 20 MB', async () => {
   const result = await importMembers('a'.repeat(MAX_FILE_SIZE_BYTES + 1));
 

@@ -55,8 +55,16 @@ export function formatImportReport(report: ImportReport): string {
   const lines = [
     ...formatList('Ignored sheets', report.ignoredSheets),
     ...formatList('Ignored columns', report.ignoredColumns),
-    ...formatList('New', creations.map(formatChange), createdCount),
-    ...formatList('Changed', report.updates.map(formatChange), updatedCount),
+    ...formatList(
+      report.isApplied ? 'Created' : 'Would be created',
+      creations.map(formatChange),
+      createdCount,
+    ),
+    ...formatList(
+      report.isApplied ? 'Changed' : 'Would be changed',
+      report.updates.map(formatChange),
+      updatedCount,
+    ),
     ...formatList('Skipped', report.skips.map(formatIssue), skippedCount),
     ...formatList('Errors', report.errors.map(formatIssue), errorCount),
     `${report.isApplied ? 'Result' : 'Preview'}: ${createdCount} new, ${updatedCount} changed, ${unchangedCount} unchanged, ${skippedCount} skipped, ${errorCount} invalid`,
