@@ -111,7 +111,7 @@ export function leaveWaitlist(context: MemberContext, activityId: string): Promi
   });
 }
 
-/** Call in the transaction that deactivates `memberIds`, after their rows are updated. */
+/** Call in the transaction that deactivates `memberIds`, with their rows locked. */
 export async function releaseFutureSeats(
   transaction: InstitutionContext,
   memberIds: string[],

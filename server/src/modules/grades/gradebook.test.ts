@@ -1,6 +1,7 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { insertEnrollment, insertMember } from '../../testing/factories';
 import { insertGradedSection, insertScores } from '../../testing/gradeFactories';
+import { waitForBlockedQuery } from '../../testing/locks';
 import { createTestServer } from '../../testing/testServer';
 
 async function createGradebookFixture(options = {}) {
@@ -43,13 +44,7 @@ async function sendDuringWrite({ database }, sql, sendRequest) {
   const { response } = await database.runInTransaction(async transaction => {
     await transaction.execute('SELECT FROM sections FOR NO KEY UPDATE');
     const pendingResponse = sendRequest();
-    await vi.waitUntil(
-      () =>
-        database.execute(
-          `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-        ),
-      { timeout: 5000 },
-    );
+    await waitForBlockedQuery(database);
     await transaction.execute(sql);
     return { response: pendingResponse };
   });

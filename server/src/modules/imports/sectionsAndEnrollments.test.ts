@@ -9,6 +9,7 @@ import {
 } from '../../testing/factories';
 import { createImportServer } from '../../testing/importServer';
 import { createCsvFile } from '../../testing/csvFile';
+import { waitForBlockedQuery } from '../../testing/locks';
 import { createXlsxFile } from '../../testing/xlsxFile';
 import { runImport } from './runImport';
 
@@ -304,10 +305,6 @@ describe('enrollments', () => {
   it('makes the enrollment form wait for the import that takes the last seat', async () => {
     const { campus, dependencies, admin, addSection, students } = await arrangeCampus();
     const section = await addSection({ capacity: 1 });
-    const countWaitingLocks = () =>
-      campus.database.execute(
-        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'`,
-      );
     let formResponse;
 
     await runImport(createInstitutionContext(dependencies, campus.institution.id), {
@@ -319,7 +316,7 @@ describe('enrollments', () => {
           sectionId: section.id,
           studentId: students[1].id,
         });
-        await expect.poll(countWaitingLocks, { timeout: 10_000 }).toBe(1);
+        await waitForBlockedQuery(campus.database);
       },
     });
 

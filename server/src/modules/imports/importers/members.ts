@@ -1,4 +1,5 @@
 import { memberInputSchema, type MemberInput, type MemberUpdate } from '@sivitas/contract';
+import { releaseFutureSeats } from '../../activities/seats';
 import {
   applyMemberChanges,
   createMembers,
@@ -138,6 +139,9 @@ async function saveUpdates(
   const memberIds = [...updateById.keys()].sort();
   // A deactivation locks activities. To avoid a deadlock with a registration, members come first.
   for await (const ids of splitIntoBatches(memberIds)) await lockMembers(context, ids);
+  // Batch by batch, a freed seat could go to a member whom a later batch deactivates.
+  const deactivatedIds = memberIds.filter(id => updateById.get(id)?.active === false);
+  await releaseFutureSeats(context, deactivatedIds);
   for await (const ids of splitIntoBatches(memberIds)) {
     const members = await lockMembers(context, ids);
     await applyMemberChanges(
