@@ -225,7 +225,7 @@ describe('enrollments', () => {
 
   it('adds the new enrollments to enrollmentCount', async () => {
     const { importFile, addSection, listSections } = await arrangeCampus();
-    const section = await addSection();
+    await addSection();
 
     await importFile('enrollments', createEnrollmentFile('S1,IF1,A', 's2,if1,a'));
 

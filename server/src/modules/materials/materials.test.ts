@@ -36,7 +36,7 @@ describe('POST /sections/:id/materials', () => {
     const { lecturer, section, listStoredFileIds } = await createSectionServer();
     const { body: first } = await uploadMaterial(lecturer, section.id);
 
-    const replay = await uploadMaterial(lecturer, section.id, { id: first.id, title: 'Ulang' });
+    await uploadMaterial(lecturer, section.id, { id: first.id, title: 'Ulang' });
 
     expect(await listStoredFileIds()).toHaveLength(1);
   });

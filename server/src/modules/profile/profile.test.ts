@@ -78,7 +78,7 @@ describe('DELETE /me/photo', () => {
     const { api, uploadPhoto, listStoredFileIds } = await createProfile();
     await uploadPhoto();
 
-    const response = await api.delete('/me/photo');
+    await api.delete('/me/photo');
 
     expect(await listStoredFileIds()).toEqual([]);
   });
