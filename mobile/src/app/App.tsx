@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import type { DeviceServices } from '@core/deviceServices';
@@ -64,12 +65,14 @@ export function App({ deviceServices, apiBaseUrl }: AppProps): ReactNode {
     );
   }
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <ServicesContext value={services}>
-        <StoreProvider store={services.store}>
-          <AppContent />
-        </StoreProvider>
-      </ServicesContext>
-    </SafeAreaProvider>
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <StoreProvider store={services.store}>
+            <AppContent />
+          </StoreProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
   );
 }

@@ -10,13 +10,15 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { brandColors, createThemedStyles, radius, spacing } from '@presentation/theme';
+import { brandColors, createThemedStyles, radius, sizes, spacing } from '@presentation/theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Column, Row } from '../layout/Stack';
+import { useDragDismissal } from './useDragDismissal';
 import { ENTRANCE_DURATION_MS, useEntranceProgress } from './useEntranceProgress';
 
 export interface SheetProps {
@@ -47,6 +49,35 @@ function useDismissal(onClose: () => void): void {
   }, []);
 }
 
+function SheetHeader({
+  title,
+  subtitle,
+  onClose,
+}: Pick<SheetProps, 'title' | 'subtitle' | 'onClose'>): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row gap="sm" style={styles.header}>
+      <Column fill>
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="secondary" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </Column>
+      <IconButton
+        variant="plain"
+        icon="close"
+        label={t('common.actions.close')}
+        onPress={onClose}
+      />
+    </Row>
+  );
+}
+
 export function SheetFrame({
   title,
   subtitle,
@@ -55,13 +86,13 @@ export function SheetFrame({
   onClose,
   children,
 }: SheetProps): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const progress = useEntranceProgress();
+  const { dragGesture, dragOffset } = useDragDismissal(onClose);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const panelStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: (1 - progress.get()) * 240 }],
+    transform: [{ translateY: (1 - progress.get()) * 240 + dragOffset.get() }],
   }));
   const panel = useRef<ComponentRef<typeof View>>(null);
   useDismissal(onClose);
@@ -91,27 +122,12 @@ export function SheetFrame({
         onAccessibilityEscape={onClose}
         style={[styles.panel, isTall && styles.tallPanel, panelStyle]}
       >
-        <View style={styles.handle} />
-        {!isTitleHidden && (
-          <Row gap="sm" style={styles.header}>
-            <Column fill>
-              <Text role="heading" variant="title" numberOfLines={2}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="secondary" numberOfLines={2}>
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Column>
-            <IconButton
-              variant="plain"
-              icon="close"
-              label={t('common.actions.close')}
-              onPress={onClose}
-            />
-          </Row>
-        )}
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false} style={isTitleHidden && styles.headerlessDragArea}>
+            <View style={styles.handle} />
+            {!isTitleHidden && <SheetHeader title={title} subtitle={subtitle} onClose={onClose} />}
+          </View>
+        </GestureDetector>
         {isTall ? (
           <Column fill gap="sm">
             {children}
@@ -140,6 +156,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   tallPanel: { flexGrow: 1 },
+  // Without a header, the drag area reaches over the top of the content.
+  headerlessDragArea: {
+    zIndex: 1,
+    paddingBottom: sizes.touchTarget,
+    marginBottom: -sizes.touchTarget,
+  },
   handle: {
     alignSelf: 'center',
     width: 36,

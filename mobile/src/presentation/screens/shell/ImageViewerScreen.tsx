@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
-  GestureHandlerRootView,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -48,19 +47,17 @@ export function ImageViewerScreen({ route }: ScreenProps<'ImageViewer'>): ReactN
 
   return (
     <Screen header={<ScreenHeader title={title} />}>
-      <GestureHandlerRootView style={[styles.fill, { marginBottom: bottomInset }]}>
-        <GestureDetector gesture={gesture}>
-          <View collapsable={false} style={styles.viewport}>
-            <Animated.Image
-              accessible
-              accessibilityLabel={title}
-              source={{ uri }}
-              resizeMode="contain"
-              style={[styles.fill, zoomStyle]}
-            />
-          </View>
-        </GestureDetector>
-      </GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={[styles.viewport, { marginBottom: bottomInset }]}>
+          <Animated.Image
+            accessible
+            accessibilityLabel={title}
+            source={{ uri }}
+            resizeMode="contain"
+            style={[styles.fill, zoomStyle]}
+          />
+        </View>
+      </GestureDetector>
     </Screen>
   );
 }
