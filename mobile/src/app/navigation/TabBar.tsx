@@ -22,37 +22,48 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const visibleTabs = tabDefinitions.filter(tab => tab.name !== 'Admin' || isAdmin);
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      {visibleTabs.map(({ name, icon, selectedIcon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
-        const color = isSelected ? colors.primary : colors.textSecondary;
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            {isSelected && <View style={styles.indicator} />}
-            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-            {/* Six labels fit a 360-point screen only at their normal size. */}
-            <Text
-              variant="tab"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={isAdmin ? 1 : 1.2}
+    <>
+      <View style={[styles.backdrop, { height: bottom + sizes.tabBar / 2 }]} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {visibleTabs.map(({ name, icon, selectedIcon }) => {
+          const isSelected = state.routes[state.index]?.name === name;
+          const color = isSelected ? colors.primary : colors.textSecondary;
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
             >
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+              {isSelected && <View style={styles.indicator} />}
+              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+              {/* Six labels fit a 360-point screen only at their normal size. */}
+              <Text
+                variant="tab"
+                color={color}
+                numberOfLines={1}
+                maxFontSizeMultiplier={isAdmin ? 1 : 1.2}
+              >
+                {t(`common.tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Hides the content that scrolls past the bar.
+  backdrop: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: colors.background,
+  },
   bar: {
     position: 'absolute',
     right: spacing.md,

@@ -3,7 +3,8 @@ import { useAppDispatch, useAppSelector } from '@hooks/useAppStore';
 import { addShownCourse } from '@store/preferencesSlice';
 import type { Hue } from './palettes';
 
-const HUE_CYCLE: Hue[] = ['indigo', 'teal', 'amber', 'sky', 'violet', 'rose', 'green', 'orange'];
+// The first courses shown are on Home, where they must stand out from the indigo hero.
+const HUE_CYCLE: Hue[] = ['teal', 'amber', 'indigo', 'sky', 'violet', 'rose', 'green', 'orange'];
 
 function getHueAt(index: number): Hue {
   return HUE_CYCLE[index % HUE_CYCLE.length] ?? 'gray';

@@ -7,16 +7,34 @@ import { Column, type StackProps } from '../layout/Stack';
 
 export type Motif = keyof typeof brandColors.gradients;
 
-const TILE_SIZE = 44;
+const TILE_SIZE = 56;
+
+function drawDot(x: number, y: number): string {
+  return `M${x - 1} ${y}a1 1 0 1 0 2 0a1 1 0 1 0-2 0h2`;
+}
+
+/** A diagonal ellipse around (`x`, `y`). A `slope` of 1 descends to the right. */
+function drawPetal(x: number, y: number, slope: 1 | -1): string {
+  const arc = `a17.6 8.6 ${45 * slope} 0 0`;
+  return `M${x - 12.5} ${y - 12.5 * slope}${arc} 25 ${25 * slope}${arc} -25 ${-25 * slope}`;
+}
 
 const tilePathByMotif: Record<Motif, string> = {
-  // A circle, crossed by the quarter circles of its four diagonal neighbours, and a center dot.
-  kawung:
-    'M0 22a22 22 0 1 0 44 0a22 22 0 1 0-44 0M22 0A22 22 0 0 1 0 22A22 22 0 0 1 22 44A22 22 0 0 1 44 22A22 22 0 0 1 22 0M21 22a1 1 0 1 0 2 0a1 1 0 1 0-2 0',
+  // Four petals around the center, with a dot between each two.
+  kawung: [
+    drawPetal(14, 14, 1),
+    drawPetal(42, 14, -1),
+    drawPetal(14, 42, -1),
+    drawPetal(42, 42, 1),
+    drawDot(28, 0),
+    drawDot(0, 28),
+    drawDot(56, 28),
+    drawDot(28, 56),
+  ].join(''),
   // Nested triangles on a base line.
-  tumpal: 'M0 44L22 0L44 44M11 44L22 22L33 44M0 43.5H44M21 36a1 1 0 1 0 2 0a1 1 0 1 0-2 0',
+  tumpal: `M0 56L28 0L56 56M14 56L28 28L42 56M0 55.25H56${drawDot(28, 46)}`,
   // Nested diamonds.
-  ikat: 'M22 0L44 22L22 44L0 22ZM22 10L34 22L22 34L10 22ZM22 19L25 22L22 25L19 22Z',
+  ikat: 'M28 0L56 28L28 56L0 28ZM28 13L43 28L28 43L13 28ZM28 24L32 28L28 32L24 28Z',
 };
 
 /** A `Column` on a gradient under a batik line motif that fades toward the lower left. */
@@ -55,6 +73,7 @@ export function Hero({
                 fill="none"
                 stroke={brandColors.onHero}
                 strokeOpacity={0.3}
+                strokeWidth={1.5}
               />
             </Pattern>
             <LinearGradient id={`${id}fade`} x1="0" y1="1" x2="1" y2="0">

@@ -11,6 +11,7 @@ import { Text } from '../display/Text';
 import { ScreenHeader } from '../layout/Headers';
 import { Screen } from '../layout/Screen';
 import { ScrollContent } from '../layout/ScrollContent';
+import { Column } from '../layout/Stack';
 import { useToast } from '../overlays/ToastProvider';
 import { useConfirmation } from '../overlays/useConfirmation';
 import { pickChangedFields } from './pickChangedFields';
@@ -122,7 +123,11 @@ export function FormScreen<Values extends FieldValues, Output, Result>({
         </>
       }
     >
-      <ScrollContent gap="lg">{children}</ScrollContent>
+      <ScrollContent>
+        <Column gap="lg" paddingY="sm">
+          {children}
+        </Column>
+      </ScrollContent>
     </Screen>
   );
 }

@@ -71,7 +71,7 @@ export function QueryList<Item>({
 }: QueryListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const scrollProps = useScrollProps(query.refetch);
+  const { contentContainerStyle, ...scrollProps } = useScrollProps(query.refetch);
   const isStale = useIsStale(query);
   const lastIndex = (items?.length ?? 0) - 1;
   const canLoadNextPage =
@@ -101,6 +101,7 @@ export function QueryList<Item>({
   return (
     <FlashList
       {...scrollProps}
+      contentContainerStyle={[contentContainerStyle, lastIndex < 0 && styles.emptyContent]}
       ref={ref}
       data={items}
       keyExtractor={getKey}
@@ -127,6 +128,7 @@ export function QueryList<Item>({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  emptyContent: { flexGrow: 1 },
   header: { marginBottom: spacing.md },
   footer: { marginTop: spacing.md },
   card: { paddingBottom: 10 },
