@@ -65,7 +65,7 @@ test('a committee runs a seminar from draft to verified certificate', async ({ p
   const code = await test.step('the organizer taps a name and shows the code', async () => {
     await moveActivity(campus, 0);
     await openApp(page, { member: organizer, link });
-    await pressButton(page, 'Registrants');
+    await pressButton(page, 'See registrants');
     await page.getByRole('checkbox', { name: 'Ayu Lestari' }).click();
     await page.getByRole('checkbox', { name: /Ayu Lestari.*in at/ }).waitFor();
     await pressButton(page, 'Show code');

@@ -21,6 +21,17 @@ export function getSeatAvailability(
   return registrationCount < capacity ? 'nearlyFull' : 'full';
 }
 
+export function isActivityInProgress(
+  activity: Pick<Activity, 'status' | 'startAt' | 'endAt'>,
+  now: Date,
+): boolean {
+  return (
+    activity.status === 'closed' &&
+    hasActivityStarted(activity, now) &&
+    !hasActivityEnded(activity, now)
+  );
+}
+
 type ActivityPeriod = 'inProgress' | 'thisWeek' | 'nextWeek' | 'later' | 'past';
 
 /** Weeks run from Monday to Sunday in campus time. */

@@ -14,30 +14,23 @@ interface ActivityCardProps {
   onPress(): void;
 }
 
-function CardTitle({
-  activity,
-  showsDate,
-}: {
-  activity: Activity;
-  showsDate?: boolean;
-}): ReactNode {
-  const { formatDate, formatTime } = useFormatter();
-  const { title, startAt, place } = activity;
-  const day = formatDate(startAt, showsDate ? 'weekdayShort' : 'weekdayAbbreviation');
+function CardTitle({ activity, schedule }: { activity: Activity; schedule: string }): ReactNode {
   return (
     <Column gap="xxs">
       <Text variant="bodyStrong" numberOfLines={2}>
-        {title}
+        {activity.title}
       </Text>
       <Text variant="secondary" numberOfLines={1}>
-        {joinDetails(`${day} ${formatTime(startAt)}`, place)}
+        {joinDetails(schedule, activity.place)}
       </Text>
     </Column>
   );
 }
 
 export function FeaturedActivityCard({ activity, onPress }: ActivityCardProps): ReactNode {
-  const { category, posterUrl, startAt } = activity;
+  const { formatDate, formatTimeRange } = useFormatter();
+  const { category, posterUrl, startAt, endAt } = activity;
+  const schedule = `${formatDate(startAt, 'weekdayAbbreviation')} ${formatTimeRange(startAt, endAt)}`;
   return (
     <Card padding="none" onPress={onPress}>
       <ActivityArt
@@ -53,7 +46,7 @@ export function FeaturedActivityCard({ activity, onPress }: ActivityCardProps): 
         <Row gap="md">
           <DateTile date={startAt} hue={appearanceByCategory[category].hue} />
           <Column fill>
-            <CardTitle activity={activity} />
+            <CardTitle activity={activity} schedule={schedule} />
           </Column>
         </Row>
         <Row gap="md">
@@ -70,8 +63,12 @@ export function FeaturedActivityCard({ activity, onPress }: ActivityCardProps): 
 }
 
 export function ActivityCard({ activity, onPress }: ActivityCardProps): ReactNode {
-  const { formatDate } = useFormatter();
+  const { formatDate, formatDateTime, formatTime } = useFormatter();
   const { category, posterUrl, startAt } = activity;
+  // A poster replaces the date on the thumbnail.
+  const schedule = posterUrl
+    ? formatDateTime(startAt, 'weekdayShort')
+    : `${formatDate(startAt, 'weekdayAbbreviation')} ${formatTime(startAt)}`;
   return (
     <Card padding="md" onPress={onPress}>
       <Row gap="md">
@@ -88,7 +85,7 @@ export function ActivityCard({ activity, onPress }: ActivityCardProps): ReactNod
           )}
         </ActivityArt>
         <Column fill gap="sm">
-          <CardTitle activity={activity} showsDate={posterUrl !== null} />
+          <CardTitle activity={activity} schedule={schedule} />
           <Row>
             <SeatBadge activity={activity} />
           </Row>

@@ -25,7 +25,7 @@ import { ActivityFooter } from './ActivityFooter';
 import { ActivityHero, getHeroHeight } from './ActivityHero';
 import { OverlapNotice, StatusNotice } from './ActivityNotices';
 import { ActivityToolbar, TOOLBAR_HEIGHT } from './ActivityToolbar';
-import { CategoryBadge, StatusBadge } from './indicators';
+import { CategoryBadge, LiveStatusBadge } from './indicators';
 
 const LONG_TITLE_LENGTH = 60;
 
@@ -56,7 +56,7 @@ function DetailContent({
           <StaleNotice query={query} />
           <Row wrap gap="sm">
             <CategoryBadge category={activity.category} />
-            <StatusBadge status={activity.status} />
+            <LiveStatusBadge activity={activity} />
             {activity.certificatesEnabled && (
               <Badge icon="certificate-outline" label={t('activities.detail.certificate')} />
             )}

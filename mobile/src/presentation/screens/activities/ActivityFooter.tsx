@@ -8,7 +8,8 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { Button, Column, Icon, Notice, OnlineButton, Row, Text } from '@presentation/components';
+import { useIsOffline } from '@hooks/useAppStore';
+import { Button, Column, Icon, Notice, OfflineHint, Row, Text } from '@presentation/components';
 import { spacing, useTheme } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
 import { describeTurnout } from './descriptions';
@@ -59,25 +60,28 @@ function SeatSummary({ activity, now }: ActivityFooterProps): ReactNode {
 function DraftFooter({ activity, now }: ActivityFooterProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const isOffline = useIsOffline();
   const confirmStatus = useStatusConfirmation(activity);
   const canPublish = canChangeActivityStatus(activity, 'open', now);
   return (
     <>
       {!canPublish && <Notice tone="warning" message={t('activities.detail.startPassedNotice')} />}
-      <Row gap="sm" align="flex-start">
-        <OnlineButton
+      <Row gap="sm">
+        <Button
           fill
           variant="tonal"
           label={t('common.actions.edit')}
+          isDisabled={isOffline}
           onPress={() => navigation.navigate('ActivityForm', { activityId: activity.id })}
         />
-        <OnlineButton
+        <Button
           fill
           label={t('activities.transitions.open.action')}
-          isDisabled={!canPublish}
+          isDisabled={isOffline || !canPublish}
           onPress={() => confirmStatus('open')}
         />
       </Row>
+      <OfflineHint />
     </>
   );
 }

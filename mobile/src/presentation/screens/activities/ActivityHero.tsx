@@ -28,7 +28,7 @@ export function ActivityHero({ activity }: { activity: Activity }): ReactNode {
     >
       <ActivityArt category={category} posterUrl={posterUrl} style={style}>
         {/* Keeps the light status bar readable on a light poster. */}
-        <View style={{ height: topInset, backgroundColor: brandColors.scrim }} />
+        <View style={[styles.statusBarScrim, { height: 2 * topInset }]} />
         <View style={styles.badge}>
           <Badge icon="arrow-expand" label={label} />
         </View>
@@ -38,5 +38,6 @@ export function ActivityHero({ activity }: { activity: Activity }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  statusBarScrim: { backgroundImage: `linear-gradient(${brandColors.scrim} 30%, transparent)` },
   badge: { position: 'absolute', right: spacing.lg, bottom: radius.sheet + spacing.md },
 });

@@ -7,7 +7,7 @@ import { DateTile, ListRow } from '@presentation/components';
 import { joinDetails } from '@shared/formatter';
 import { appearanceByCategory } from './appearance';
 import { describeTurnout } from './descriptions';
-import { RegistrationBadge, StatusBadge } from './indicators';
+import { LiveStatusBadge, RegistrationBadge } from './indicators';
 
 interface ActivityRowProps {
   activity: Pick<
@@ -45,7 +45,7 @@ export function OrganizedActivityRow({ activity }: { activity: Activity }): Reac
           ? t('activities.detail.draftNotice')
           : describeTurnout(t, activity)
       }
-      trailing={<StatusBadge status={activity.status} />}
+      trailing={<LiveStatusBadge activity={activity} />}
       onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
     />
   );

@@ -1,10 +1,9 @@
-import type { ActivityDetail } from '@sivitas/contract';
+import { hasActivityEnded, type ActivityDetail } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getCalendarFile } from '@data/api/activities';
-import { useFormatter } from '@hooks/useFormatter';
-import { useServices } from '@hooks/useServices';
+import { useNow } from '@hooks/useNow';
 import {
   BackButton,
   Column,
@@ -12,14 +11,12 @@ import {
   Row,
   Text,
   useFileDownload,
-  useToast,
   useTopInset,
 } from '@presentation/components';
 import { brandColors, sizes, spacing } from '@presentation/theme';
-import { joinDetails } from '@shared/formatter';
 import { appearanceByCategory } from './appearance';
-import { describeDates, describeTimes } from './descriptions';
 import { useManagementMenu } from './management';
+import { useActivityShare } from './useActivityShare';
 
 export const TOOLBAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 
@@ -31,23 +28,13 @@ interface ActivityToolbarProps {
 
 export function ActivityToolbar({ activity, isOpaque }: ActivityToolbarProps): ReactNode {
   const { t } = useTranslation();
-  const { links } = useServices().device;
-  const formatter = useFormatter();
+  const shareActivity = useActivityShare(activity);
   const { openFile } = useFileDownload();
-  const { showFailure } = useToast();
   const showManagementMenu = useManagementMenu(activity);
   const paddingTop = useTopInset() + spacing.sm;
   const backgroundColor = brandColors.gradients[appearanceByCategory[activity.category].motif].from;
   const isTakingPlace = activity.status === 'open' || activity.status === 'closed';
-
-  function shareActivity(): void {
-    const schedule = joinDetails(
-      describeDates(formatter, activity),
-      describeTimes(formatter, activity),
-    );
-    const lines = [activity.title, schedule, activity.place, activity.shareUrl];
-    links.shareText(lines.join('\n')).catch(showFailure);
-  }
+  const hasEnded = hasActivityEnded(activity, useNow());
 
   return (
     <Row
@@ -64,21 +51,21 @@ export function ActivityToolbar({ activity, isOpaque }: ActivityToolbarProps): R
           </Text>
         )}
       </Column>
+      {isTakingPlace && !hasEnded && (
+        <IconButton
+          variant="overlay"
+          icon="calendar-plus"
+          label={t('activities.detail.addToCalendar')}
+          onPress={() => openFile(getCalendarFile(activity))}
+        />
+      )}
       {isTakingPlace && (
-        <>
-          <IconButton
-            variant="overlay"
-            icon="calendar-plus"
-            label={t('activities.detail.addToCalendar')}
-            onPress={() => openFile(getCalendarFile(activity))}
-          />
-          <IconButton
-            variant="overlay"
-            icon="share-variant-outline"
-            label={t('activities.detail.share')}
-            onPress={shareActivity}
-          />
-        </>
+        <IconButton
+          variant="overlay"
+          icon="share-variant-outline"
+          label={t('activities.detail.share')}
+          onPress={shareActivity}
+        />
       )}
       {activity.canManage && (
         <IconButton

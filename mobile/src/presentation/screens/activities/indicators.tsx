@@ -1,7 +1,8 @@
 import type { Activity } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSeatAvailability } from '@core/activities';
+import { getSeatAvailability, isActivityInProgress } from '@core/activities';
+import { useNow } from '@hooks/useNow';
 import { Badge, ProgressBar } from '@presentation/components';
 import { appearanceByCategory, hueByAvailability, hueByStatus } from './appearance';
 
@@ -14,6 +15,14 @@ export function CategoryBadge({ category }: Pick<Activity, 'category'>): ReactNo
 export function StatusBadge({ status }: Pick<Activity, 'status'>): ReactNode {
   const { t } = useTranslation();
   return <Badge hue={hueByStatus[status]} label={t(`activities.statuses.${status}`)} />;
+}
+
+/** The status, except that an activity which closed by starting reads as in progress until it ends. */
+export function LiveStatusBadge({ activity }: { activity: Activity }): ReactNode {
+  const { t } = useTranslation();
+  const now = useNow();
+  if (!isActivityInProgress(activity, now)) return <StatusBadge status={activity.status} />;
+  return <Badge hue="amber" label={t('activities.inProgress')} />;
 }
 
 export function RegistrationBadge({
@@ -32,7 +41,7 @@ export function SeatBadge({ activity }: { activity: Activity }): ReactNode {
   const { status, registrationStatus, registrationCount, capacity } = activity;
   if (status === 'cancelled') return <StatusBadge status={status} />;
   if (status === 'closed' && registrationStatus !== 'registered')
-    return <StatusBadge status={status} />;
+    return <LiveStatusBadge activity={activity} />;
   if (registrationStatus !== 'none')
     return <RegistrationBadge registrationStatus={registrationStatus} />;
   if (capacity === null) return <Badge hue="green" label={t('activities.seats.unlimited')} />;

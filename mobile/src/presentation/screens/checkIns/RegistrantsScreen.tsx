@@ -28,6 +28,7 @@ import {
   SearchField,
   Stat,
 } from '@presentation/components';
+import { useActivityShare } from '../activities/useActivityShare';
 import { RefusedWritesNotice } from '../pendingWrites/RefusedWritesNotice';
 import { AttendanceTotals } from './AttendanceTotals';
 import { ManagedActivityLoader } from './ManagedActivityLoader';
@@ -43,6 +44,7 @@ function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormatter();
   const navigation = useAppNavigation();
+  const shareActivity = useActivityShare(activity);
   const isKeyboardShown = useIsKeyboardShown();
   const phase = getCheckInPhase(activity, useNow());
   const registrantsQuery = useRegistrantsQuery(activity.id, { isPolling: phase === 'open' });
@@ -85,6 +87,7 @@ function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
     filter === 'waitlist' ? waitlistQuery.data : registrants?.filter(matchesFilter);
   const filters = canMarkCheckIns(phase) ? CHECK_IN_FILTERS : REGISTRATION_FILTERS;
   const waitlistCount = waitlistQuery.data?.length ?? activity.waitlistCount;
+  const offersSharing = filter === 'all' && activity.status === 'open';
   const openingTime = formatDateTime(getCheckInOpeningTime(activity), 'short');
 
   // On a small phone, the totals and actions would leave no room for matches above the keyboard.
@@ -126,6 +129,9 @@ function RegistrantList({ activity }: { activity: ActivityDetail }): ReactNode {
         icon: 'account-multiple-outline',
         title: t(`checkIns.filters.${filter}.emptyTitle`),
         message: t(`checkIns.filters.${filter}.emptyMessage`),
+        action: offersSharing
+          ? { label: t('activities.detail.share'), onPress: shareActivity }
+          : undefined,
       }}
     />
   );

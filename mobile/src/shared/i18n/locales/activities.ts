@@ -4,6 +4,7 @@ const en = {
   categories: { seminar: 'Seminar', event: 'Event', meeting: 'Meeting' },
   categoryFilters: { seminar: 'Seminars', event: 'Events', meeting: 'Meetings' },
   statuses: { draft: 'Draft', open: 'Open', closed: 'Closed', cancelled: 'Cancelled' },
+  inProgress: 'In progress',
   periods: {
     inProgress: 'Happening now',
     thisWeek: 'This week',
@@ -80,7 +81,7 @@ const en = {
   },
   manage: {
     title: 'Manage activity',
-    registrants: 'Registrants',
+    registrants: 'See registrants',
     duplicate: 'Duplicate',
     duplicateHint: 'Start a new draft from this one',
     keep: 'Keep it',
@@ -152,6 +153,7 @@ const id: typeof en = {
   categories: { seminar: 'Seminar', event: 'Acara', meeting: 'Rapat' },
   categoryFilters: { seminar: 'Seminar', event: 'Acara', meeting: 'Rapat' },
   statuses: { draft: 'Draf', open: 'Dibuka', closed: 'Ditutup', cancelled: 'Dibatalkan' },
+  inProgress: 'Berlangsung',
   periods: {
     inProgress: 'Sedang berlangsung',
     thisWeek: 'Minggu ini',
@@ -197,7 +199,7 @@ const id: typeof en = {
     closed: 'Pendaftaran ditutup',
     ended: 'Kegiatan telah selesai',
     withdraw: 'Batal daftar',
-    withdrawTitle: 'Lepaskan kursi Anda?',
+    withdrawTitle: 'Batalkan pendaftaran Anda?',
     withdrawMessage: 'Anda dapat mendaftar lagi selama pendaftaran dibuka dan kuota tersedia.',
     withdrawWaitlistMessage:
       'Kursi Anda langsung diberikan kepada orang berikutnya di daftar tunggu.',

@@ -25,7 +25,7 @@ const en = {
     all: {
       label: 'All',
       emptyTitle: 'No registrants yet',
-      emptyMessage: 'Share the activity. Members appear here as they register.',
+      emptyMessage: 'Members appear here as they register.',
     },
     notCheckedIn: {
       label: 'Not checked in',
@@ -139,7 +139,7 @@ const id: typeof en = {
     showCode: 'Kode QR',
     message: 'Kirim pesan',
     export: 'Ekspor',
-    offlineHint: 'Ketiganya perlu koneksi. Presensi lewat nama tetap bisa.',
+    offlineHint: 'Perlu koneksi. Presensi manual tetap dapat diisi.',
     search: 'Cari nama atau NIM/NIP',
     inAt: 'hadir {{time}}',
     position: 'No. {{position, number}}',
@@ -148,7 +148,7 @@ const id: typeof en = {
     all: {
       label: 'Semua',
       emptyTitle: 'Belum ada peserta',
-      emptyMessage: 'Bagikan kegiatan ini. Peserta muncul di sini setelah mendaftar.',
+      emptyMessage: 'Peserta muncul di sini setelah mendaftar.',
     },
     notCheckedIn: {
       label: 'Belum hadir',
