@@ -32,6 +32,7 @@ export function AnnouncementRow({
       {source => (
         <InboxRow
           {...source}
+          icon={showsAuthor ? 'bullhorn-outline' : source.icon}
           label={showsAuthor ? authorName : source.label}
           title={title}
           item={announcement}

@@ -5,11 +5,13 @@ import { Text } from '@presentation/components';
 
 export function AuthorName({
   author,
+  numberOfLines,
   ...props
 }: { author: MemberSummary } & ComponentProps<typeof Text>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text {...props}>
+    // Truncation would remove the former member label.
+    <Text {...props} numberOfLines={author.active ? numberOfLines : undefined}>
       {author.fullName}
       {!author.active && <Text variant="secondary">{` ${t('common.formerMember')}`}</Text>}
     </Text>

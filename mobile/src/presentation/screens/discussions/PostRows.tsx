@@ -37,7 +37,7 @@ function PostLayout({ author, status, action, children }: PostLayoutProps): Reac
       <Column fill gap="sm">
         <Row align="flex-start">
           <Column fill gap="xxs">
-            <AuthorName author={author} variant="labelStrong" />
+            <AuthorName author={author} numberOfLines={2} variant="labelStrong" />
             <Row wrap gap="sm">
               {author.role !== 'student' && <RoleBadge role={author.role} />}
               {status}

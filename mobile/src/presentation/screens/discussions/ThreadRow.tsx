@@ -27,7 +27,7 @@ export function ThreadRow({ thread, writes, now, onPress }: ThreadRowProps): Rea
             <Text variant="bodyStrong" numberOfLines={2}>
               {thread.title}
             </Text>
-            <AuthorName author={thread.author} variant="label" />
+            <AuthorName author={thread.author} variant="label" numberOfLines={1} />
             {thread.excerpt ? (
               <Text variant="secondary" numberOfLines={2}>
                 {thread.excerpt}

@@ -6,10 +6,12 @@ import { useGroupsQuery, useInvitationsQuery } from '@hooks/groups/groupQueries'
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import {
   Badge,
+  Button,
   Column,
   FilterChips,
   ListRow,
   QueryList,
+  Row,
   SearchField,
   SectionHeading,
   TitledBlock,
@@ -48,6 +50,11 @@ export function GroupsPanel(): ReactNode {
   const groupsQuery = useGroupsQuery(filter);
   const { data: invitations = [], refetch: refetchInvitations } = useInvitationsQuery();
   const openGroupForm = (): void => navigation.navigate('GroupForm', {});
+  const newGroupAction = {
+    icon: 'plus',
+    label: t('groups.newGroup'),
+    onPress: openGroupForm,
+  } as const;
 
   const header = (
     <Column gap="sm">
@@ -58,17 +65,20 @@ export function GroupsPanel(): ReactNode {
           ))}
         </TitledBlock>
       )}
-      {isAdmin && (
-        <FilterChips
-          choices={GROUP_VIEWS.map(value => ({ value, label: t(`groups.views.${value}`) }))}
-          value={view}
-          onChange={setView}
-        />
+      {isAdmin ? (
+        <Row gap="lg">
+          <Column fill>
+            <FilterChips
+              choices={GROUP_VIEWS.map(value => ({ value, label: t(`groups.views.${value}`) }))}
+              value={view}
+              onChange={setView}
+            />
+          </Column>
+          <Button variant="text" size="small" {...newGroupAction} />
+        </Row>
+      ) : (
+        <SectionHeading title={t('groups.views.mine')} action={newGroupAction} />
       )}
-      <SectionHeading
-        title={t(`groups.views.${view}`)}
-        action={{ icon: 'plus', label: t('groups.newGroup'), onPress: openGroupForm }}
-      />
       {view === 'all' && <SearchField placeholder={t('groups.name')} onSearch={setSearchText} />}
     </Column>
   );

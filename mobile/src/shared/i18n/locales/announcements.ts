@@ -84,7 +84,7 @@ const id: typeof en = {
   titleLabel: 'Judul',
   bodyLabel: 'Isi pengumuman',
   audiences: {
-    campus: 'Seluruh sivitas kampus akan melihat pengumuman ini.',
+    campus: 'Seluruh warga kampus akan melihat pengumuman ini.',
     section: 'Semua peserta kelas akan melihat pengumuman ini.',
     group: 'Semua anggota grup akan melihat pengumuman ini.',
   },

@@ -76,7 +76,7 @@ const id: typeof en = {
   deletePost: 'Hapus kiriman',
   deletePostTitle: 'Hapus kiriman ini?',
   deletePostMessage:
-    'Semua orang akan melihat “kiriman dihapus” sebagai gantinya. Ini tidak dapat dibatalkan.',
+    'Semua orang akan melihat “kiriman dihapus” sebagai gantinya. Tindakan ini tidak dapat dibatalkan.',
   postDeleted: 'Kiriman telah dihapus',
   locked: 'Dikunci',
   lockedNotice: 'Dikunci. Balasan baru tidak dapat ditambahkan.',
@@ -89,7 +89,7 @@ const id: typeof en = {
   deleteThread: 'Hapus topik',
   deleteThreadTitle: 'Hapus topik ini?',
   deleteThreadMessage:
-    'Topik beserta semua kirimannya dihapus untuk semua orang. Ini tidak dapat dibatalkan.',
+    'Topik beserta semua kirimannya dihapus untuk semua orang. Tindakan ini tidak dapat dibatalkan.',
   threadDeleted: 'Topik dihapus',
 };
 

@@ -73,7 +73,7 @@ const en = {
 const id: typeof en = {
   titles: {
     offline: 'Tidak ada koneksi',
-    timeout: 'Terlalu lama menunggu',
+    timeout: 'Waktu tunggu habis',
     forbidden: 'Akses ditolak',
     not_found: 'Tidak ditemukan',
     other: 'Terjadi kesalahan',
@@ -82,11 +82,11 @@ const id: typeof en = {
   storageLocked: 'Sivitas gagal membuka datanya di ponsel ini. Buka kunci ponsel, lalu coba lagi.',
   codes: {
     offline: 'Sivitas tidak dapat menghubungi server kampus. Periksa koneksi Anda.',
-    timeout: 'Server kampus tidak menjawab.',
+    timeout: 'Server kampus tidak merespons.',
     cancelled: 'Dibatalkan.',
     validation_failed: 'Ada isian yang belum benar.',
     unauthenticated: 'Sesi Anda telah berakhir. Silakan masuk lagi.',
-    forbidden: 'Akun Anda tidak memiliki akses ke sini.',
+    forbidden: 'Akun Anda tidak memiliki hak akses untuk ini.',
     not_registered: 'Akun Anda belum terdaftar; hubungi administrasi kampus',
     inactive: 'Akun Anda telah dinonaktifkan; hubungi administrasi kampus',
     not_found: 'Data ini tidak ada atau sudah dihapus.',
@@ -117,7 +117,7 @@ const id: typeof en = {
     file_too_large: 'Berkas ini terlalu besar. Batasnya 20 MB.',
     unsupported_file_type: 'Jenis berkas ini tidak diterima di sini.',
     rate_limited: 'Terlalu banyak percobaan. Tunggu sebentar, lalu coba lagi.',
-    internal_error: 'Belum berhasil. Coba lagi sebentar lagi.',
+    internal_error: 'Belum berhasil. Coba beberapa saat lagi.',
     unavailable: 'Server kampus sedang tidak tersedia.',
   },
   fields: {

@@ -19,7 +19,7 @@ const en = {
   setUpCampus: 'Set up the first term, members and courses.',
   tasks: {
     title: 'Pending tasks',
-    emptyTitle: 'You are all caught up',
+    emptyTitle: 'You’re all caught up',
     emptyMessage: 'Deadlines and invitations appear here.',
     takeAttendance: 'Take attendance',
     unscored: '{{unscoredCount}} to score',

@@ -47,7 +47,7 @@ const id: typeof en = {
   addPhone: 'Tambahkan nomor Anda',
   addBio: 'Perkenalkan diri Anda',
   phoneHint: 'Hanya Anda dan admin yang dapat melihatnya.',
-  bioHint: 'Semua anggota kampus dapat melihatnya.',
+  bioHint: 'Seluruh warga kampus dapat melihatnya.',
   managedFieldsNotice:
     'Untuk mengubah nama, NIM/NIP, email, atau unit, hubungi administrasi kampus.',
   photo: {
