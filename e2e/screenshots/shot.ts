@@ -6,7 +6,7 @@ import type { ApiClient } from '@sivitas/server/testing/apiClient';
 import type { TFunction } from 'i18next';
 
 /** States that are produced by altering the server's answers. See variants.ts. */
-export type ShotState = 'loading' | 'empty' | 'error' | 'denied';
+export type ShotState = 'loading' | 'empty' | 'error' | 'timeout' | 'denied';
 
 /** One screen or sheet of the sample campus, as one test login sees it. */
 export interface Shot {

@@ -46,5 +46,7 @@ export const stateVariants: Record<ShotState, Variant> = {
   loading: { answerRequest: () => undefined },
   empty: { answerRequest: route => rewriteJson(route, emptyList) },
   error: { answerRequest: route => answerWithError(route, 503, 'unavailable') },
+  // Like `loading`, but pictured after the app has aborted the request.
+  timeout: { answerRequest: () => undefined },
   denied: { answerRequest: route => answerWithError(route, 403, 'forbidden') },
 };

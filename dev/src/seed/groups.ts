@@ -55,11 +55,12 @@ async function seedProjectGroup(context: SeedContext): Promise<void> {
     groupId,
     createPdfFile({ name: 'Draf laporan bab 1.pdf', sizeBytes: 186_000 }),
   );
-  await student.api.post('/announcements', {
+  const { body: announcement } = await student.api.post('/announcements', {
     ...scope,
     title: 'Asistensi tugas besar pekan depan',
     body: 'Bu Sri meminta ERD dan hasil normalisasi dibawa saat asistensi. Unggah bagian masing-masing di tab Berkas.',
   });
+  await student.api.post(`/announcements/${announcement.id}/read`);
   await inviteToGroup(student, groupId, getCyclicItem(classmates, 6));
 }
 

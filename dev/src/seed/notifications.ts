@@ -11,16 +11,44 @@ function subtractDay(timestamp: string): string {
   return new Date(Date.parse(timestamp) - DAY_MS).toISOString();
 }
 
-/** Adds older, read notifications of types that the other seeders do not cause. */
-export async function seedNotifications(context: SeedContext): Promise<void> {
-  const { student } = context.members;
-  const { activityId, activityTitle, senderName, ...after } =
-    await context.campus.database.queryOneRow<ActivityRow>(
-      `SELECT a.id AS "activityId", title AS "activityTitle", full_name AS "senderName",
+function findActivity({ campus }: SeedContext, title: string): Promise<ActivityRow> {
+  return campus.database.queryOneRow<ActivityRow>(
+    `SELECT a.id AS "activityId", title AS "activityTitle", full_name AS "senderName",
        start_at AS "startAt", end_at AS "endAt", place
      FROM activities a JOIN members ON members.id = a.organizer_id
-     WHERE title = 'Klinik Penulisan Proposal PKM'`,
-    );
+     WHERE title = $1`,
+    [title],
+  );
+}
+
+async function insertReadNotification(
+  { clock, members: { student } }: SeedContext,
+  content: NotificationContent,
+  createdAt: string,
+): Promise<void> {
+  clock.setTime(createdAt);
+  const { id } = await insertNotification(student, content);
+  await student.api.post(`/notifications/${id}/read`);
+}
+
+async function seedReminder(context: SeedContext): Promise<void> {
+  const { activityId, activityTitle, startAt, endAt, place } = await findActivity(
+    context,
+    'Seminar Keamanan Siber',
+  );
+  await insertReadNotification(
+    context,
+    { type: 'activity_reminder', activityId, activityTitle, startAt, endAt, place },
+    subtractDay(startAt),
+  );
+}
+
+/** Adds older, read notifications of types that the other seeders do not cause. */
+export async function seedNotifications(context: SeedContext): Promise<void> {
+  const { activityId, activityTitle, senderName, ...after } = await findActivity(
+    context,
+    'Klinik Penulisan Proposal PKM',
+  );
   const activity = { activityId, activityTitle };
   const before = {
     startAt: subtractDay(after.startAt),
@@ -36,8 +64,7 @@ export async function seedNotifications(context: SeedContext): Promise<void> {
   ];
 
   for (const [index, content] of contents.entries()) {
-    context.clock.setTime(context.getTimestampAt(-2 - index, '10:15'));
-    const { id } = await insertNotification(student, content);
-    await student.api.post(`/notifications/${id}/read`);
+    await insertReadNotification(context, content, context.getTimestampAt(-2 - index, '10:15'));
   }
+  await seedReminder(context);
 }

@@ -22,7 +22,7 @@ async function sendRefusedReply(page: Page, t: TFunction): Promise<void> {
   await page.route(/\/posts$/, route => route.fulfill({ status: 409, json }));
   await page.getByRole('textbox').fill('Terima kasih, Bu. Sekarang sudah jelas.');
   await pressButton(page, t('discussions.send'));
-  await page.getByText(t('pendingWrites.refused')).waitFor();
+  await page.getByText(t('pendingWrites.refused'), { exact: true }).waitFor();
 }
 
 export const shots: Shot[] = [

@@ -1,23 +1,41 @@
+import type { Page } from '@playwright/test';
+import { pressButton } from '../../support/app';
 import type { Shot } from '../shot';
 import { restartWithQueue } from '../storedQueue';
 
 const scope = { scope: 'section', scopeId: 'section' } as const;
 
+const refusedThread = {
+  id: 'thread',
+  kind: 'createThread',
+  payload: { ...scope, title: 'Jadwal kuis susulan' },
+  contextLabel: 'Basis Data B',
+  parentId: null,
+  refusalCode: 'forbidden',
+} as const;
+
+function openHomeWithRefusedWrite(page: Page): Promise<void> {
+  return restartWithQueue(page, '', [refusedThread]);
+}
+
 export const shots: Shot[] = [
+  { name: 'home-notice', login: 'student', prepare: openHomeWithRefusedWrite },
+  {
+    name: 'sign-out-warning',
+    login: 'student',
+    async prepare(page, t): Promise<void> {
+      await openHomeWithRefusedWrite(page);
+      await page.getByRole('tab', { name: t('common.tabs.Profile') }).click();
+      await pressButton(page, t('profile.signOut.label'));
+    },
+  },
   { name: 'empty', login: 'student', link: 'unsent' },
   {
     name: 'posts',
     login: 'student',
     prepare: page =>
       restartWithQueue(page, 'unsent', [
-        {
-          id: 'thread',
-          kind: 'createThread',
-          payload: { ...scope, title: 'Jadwal kuis susulan' },
-          contextLabel: 'Basis Data B',
-          parentId: null,
-          refusalCode: 'forbidden',
-        },
+        refusedThread,
         {
           id: 'post',
           kind: 'createPost',
