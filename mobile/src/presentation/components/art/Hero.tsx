@@ -72,7 +72,7 @@ export function Hero({
                 d={tilePathByMotif[motif]}
                 fill="none"
                 stroke={brandColors.onHero}
-                strokeOpacity={0.3}
+                strokeOpacity={0.25}
                 strokeWidth={1.5}
               />
             </Pattern>
