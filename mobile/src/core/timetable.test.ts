@@ -1,4 +1,4 @@
-import { buildTimetableWeek, findTermOfWeek, getHourRange } from './timetable';
+import { abbreviateRoom, buildTimetableWeek, findTermOfWeek, getHourRange } from './timetable';
 
 const MONDAY = '2027-03-08';
 const term = { startDate: '2027-02-01', endDate: '2027-05-23', isActive: true };
@@ -60,4 +60,15 @@ it('extends the hour range to an evening meeting', () => {
 
 it('prefers the active term among those of a week', () => {
   expect(findTermOfWeek([{ ...term, isActive: false }, term], MONDAY)).toBe(term);
+});
+
+describe('abbreviateRoom', () => {
+  it.each([
+    ['Gedung B 204', 'B 204'],
+    ['Lab Komputasi 2', 'Lab 2'],
+    ['Ruang 204', 'Ruang 204'],
+    ['Aula Barat', 'Aula Barat'],
+  ])('shows %s as %s', (room, expected) => {
+    expect(abbreviateRoom(room)).toBe(expected);
+  });
 });

@@ -4,6 +4,7 @@ import { isMeetingHeldOn, sortMeetings } from './courses';
 const WORKDAY_COUNT = 5;
 const MIN_HOUR_COUNT = 10;
 const MIN_END_HOUR = 17;
+const GENERIC_ROOM_WORDS = ['gedung', 'gd.', 'ruang', 'ruangan', 'r.', 'building', 'room'];
 
 type SectionMeeting = Meeting & { section: Section };
 
@@ -76,4 +77,12 @@ export function getHourRange(meetings: Meeting[]): HourRange {
   const endHours = meetings.map(meeting => Math.ceil(toMinuteOfDay(meeting.end) / 60));
   const endHour = Math.max(MIN_END_HOUR, ...endHours);
   return { startHour: Math.min(endHour - MIN_HOUR_COUNT, ...startHours), endHour };
+}
+
+/** Fits a numbered room in a lane: `Gedung B 204` gives `B 204`, and `Lab Komputasi 2` gives `Lab 2`. */
+export function abbreviateRoom(room: string): string {
+  const words = room.split(/\s+/);
+  const roomNumber = words.pop() ?? '';
+  const name = words.find(word => !GENERIC_ROOM_WORDS.includes(word.toLowerCase()));
+  return name && /\d/.test(roomNumber) ? `${name} ${roomNumber}` : room;
 }

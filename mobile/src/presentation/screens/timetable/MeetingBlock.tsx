@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import type { TimetableEntry } from '@core/timetable';
+import { abbreviateRoom, type TimetableEntry } from '@core/timetable';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
 import { Text, Touchable } from '@presentation/components';
@@ -21,6 +21,7 @@ import { getTimeOffset } from './gridMetrics';
 const MAX_FONT_SCALE = 1.15;
 const NON_TEXT_HEIGHT = 17;
 const MAX_TITLE_LINE_COUNT = 4;
+const MAX_ROOM_LINE_COUNT = 2;
 
 interface WrappedWordsProps {
   text: string;
@@ -93,10 +94,10 @@ export function MeetingBlock({
           maxHeight={titleLineCount * lineHeight}
         />
         <WrappedWords
-          text={room}
+          text={abbreviateRoom(room)}
           color={text}
           fontFamily={fonts.medium}
-          maxHeight={(lineCount - 1) * lineHeight}
+          maxHeight={Math.min(MAX_ROOM_LINE_COUNT, lineCount - 1) * lineHeight}
         />
       </View>
     </Touchable>

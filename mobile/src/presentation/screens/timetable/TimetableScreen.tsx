@@ -44,11 +44,7 @@ function LoadingWeek({ weekStart, now }: Pick<WeekProps, 'weekStart' | 'now'>): 
   return (
     <Column fill>
       <WeekGrid days={days} now={now} />
-      <Spinner
-        size="large"
-
-        style={StyleSheet.absoluteFill}
-      />
+      <Spinner size="large" style={StyleSheet.absoluteFill} />
     </Column>
   );
 }

@@ -1,18 +1,17 @@
 import type { CampusTime } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { getHourRange, type HourRange, type TimetableDay } from '@core/timetable';
+import Animated, {
+  useAnimatedScrollHandler,
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { getHourRange, type TimetableDay } from '@core/timetable';
 import { useFormatter } from '@hooks/useFormatter';
 import { Column, Row, Text, useBottomInset, useScrollProps } from '@presentation/components';
-import {
-  brandColors,
-  createThemedStyles,
-  radius,
-  sizes,
-  spacing,
-  useTheme,
-} from '@presentation/theme';
-import { getTimeOffset, HOUR_HEIGHT, HOUR_LABEL_WIDTH } from './gridMetrics';
+import { brandColors, createThemedStyles, radius, spacing, useTheme } from '@presentation/theme';
+import { calculateLaneWidth, getTimeOffset, HOUR_HEIGHT, HOUR_LABEL_WIDTH } from './gridMetrics';
 import { MeetingBlock } from './MeetingBlock';
 
 const GRID_MARGINS = HOUR_LABEL_WIDTH + spacing.xs;
@@ -50,16 +49,59 @@ function DayHeading({ day, isToday }: { day: TimetableDay; isToday: boolean }): 
   );
 }
 
-function HourLines({ startHour, endHour }: HourRange): ReactNode {
+interface DayColumnProps {
+  day: TimetableDay;
+  startHour: number;
+  height: number;
+  /** The offset of the current time, if the day is today and the grid includes that time. */
+  nowOffset: number | undefined;
+}
+
+function DayColumn({ day, startHour, height, nowOffset }: DayColumnProps): ReactNode {
   const styles = useStyles();
-  return Array.from({ length: endHour - startHour + 1 }, (_value, index) => (
-    <Row aria-hidden key={index} style={[styles.hour, { top: index * HOUR_HEIGHT }]}>
-      <Text variant="caption" align="center" maxFontSizeMultiplier={1.2} style={styles.hourLabel}>
-        {String(startHour + index).padStart(2, '0')}
-      </Text>
-      <View style={styles.hourLine} />
-    </Row>
-  ));
+  return (
+    <View style={{ height, flex: countLanes(day) }}>
+      {day.entries.map(entry => (
+        <MeetingBlock
+          key={`${entry.section.id} ${entry.start}`}
+          entry={entry}
+          startHour={startHour}
+        />
+      ))}
+      {nowOffset !== undefined && (
+        <View style={[styles.todayLine, { top: nowOffset }]}>
+          <View style={styles.nowDot} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** Follows `scrollX`, so that the hours stay visible while the days scroll sideways. */
+function HourLabels({
+  hours,
+  scrollX,
+}: {
+  hours: number[];
+  scrollX: SharedValue<number>;
+}): ReactNode {
+  const styles = useStyles();
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  return (
+    <Animated.View aria-hidden style={[styles.hourLabels, offsetStyle]}>
+      {hours.map((hour, index) => (
+        <Text
+          key={hour}
+          variant="caption"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.hourLabel, { top: index * HOUR_HEIGHT }]}
+        >
+          {String(hour).padStart(2, '0')}
+        </Text>
+      ))}
+    </Animated.View>
+  );
 }
 
 export function WeekGrid({ days, now, onRefresh }: WeekGridProps): ReactNode {
@@ -67,15 +109,24 @@ export function WeekGrid({ days, now, onRefresh }: WeekGridProps): ReactNode {
   const { refreshControl } = useScrollProps(onRefresh);
   const bottomInset = useBottomInset();
   const { width: windowWidth } = useWindowDimensions();
+  const scrollX = useSharedValue(0);
+  const recordScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    scrollX.set(contentOffset.x),
+  );
   const { startHour, endHour } = getHourRange(days.flatMap(day => day.entries));
+  const hours = Array.from(
+    { length: endHour - startHour + 1 },
+    (_value, index) => startHour + index,
+  );
   const laneCount = days.reduce((sum, day) => sum + countLanes(day), 0);
-  const width = Math.max(windowWidth, GRID_MARGINS + laneCount * sizes.touchTarget);
+  const width =
+    GRID_MARGINS + laneCount * calculateLaneWidth(windowWidth - GRID_MARGINS, laneCount);
   const height = (endHour - startHour) * HOUR_HEIGHT;
   const nowOffset = getTimeOffset(now.time, startHour);
   const showsNow = days.some(day => day.date === now.date) && nowOffset >= 0 && nowOffset <= height;
 
   return (
-    <ScrollView horizontal bounces={false} style={styles.grid}>
+    <Animated.ScrollView horizontal bounces={false} style={styles.grid} onScroll={recordScroll}>
       <View style={{ width }}>
         <Row paddingY="sm" style={styles.days}>
           {days.map(day => (
@@ -90,29 +141,26 @@ export function WeekGrid({ days, now, onRefresh }: WeekGridProps): ReactNode {
           }}
         >
           <View>
-            <HourLines startHour={startHour} endHour={endHour} />
+            {hours.map((hour, index) => (
+              <View key={hour} style={[styles.line, { top: index * HOUR_HEIGHT }]} />
+            ))}
+            {showsNow && <View style={[styles.line, styles.nowLine, { top: nowOffset }]} />}
             <Row style={styles.days}>
               {days.map(day => (
-                <View key={day.date} style={{ height, flex: countLanes(day) }}>
-                  {day.entries.map(entry => (
-                    <MeetingBlock
-                      key={`${entry.section.id} ${entry.start}`}
-                      entry={entry}
-                      startHour={startHour}
-                    />
-                  ))}
-                  {showsNow && (
-                    <View style={[styles.nowLine, { top: nowOffset }]}>
-                      {day.date === now.date && <View style={styles.nowDot} />}
-                    </View>
-                  )}
-                </View>
+                <DayColumn
+                  key={day.date}
+                  day={day}
+                  startHour={startHour}
+                  height={height}
+                  nowOffset={showsNow && day.date === now.date ? nowOffset : undefined}
+                />
               ))}
             </Row>
+            <HourLabels hours={hours} scrollX={scrollX} />
           </View>
         </ScrollView>
       </View>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 
@@ -127,10 +175,24 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   today: { backgroundColor: colors.primary },
-  hour: { position: 'absolute', right: 0, left: 0, height: 20, marginTop: -10 },
-  hourLabel: { width: HOUR_LABEL_WIDTH },
-  hourLine: { flex: 1, height: 1, backgroundColor: colors.border },
-  nowLine: {
+  hourLabels: {
+    position: 'absolute',
+    top: -spacing.sm,
+    bottom: -spacing.sm,
+    // It leaves room for the dot of Monday's current time.
+    width: HOUR_LABEL_WIDTH - spacing.xs,
+    backgroundColor: colors.surface,
+  },
+  hourLabel: { position: 'absolute', right: 0, left: spacing.xs },
+  line: {
+    position: 'absolute',
+    right: 0,
+    left: HOUR_LABEL_WIDTH,
+    height: 1,
+    backgroundColor: colors.border,
+  },
+  nowLine: { opacity: 0.4, backgroundColor: brandColors.alert },
+  todayLine: {
     position: 'absolute',
     right: 0,
     left: 0,
