@@ -1,4 +1,10 @@
-import { findNextUnscored, getSubmissionState, sortAssignments } from './assignments';
+import {
+  findNextUnscored,
+  getSubmissionState,
+  getTimeLeft,
+  isAssignmentPending,
+  sortAssignments,
+} from './assignments';
 
 const now = new Date('2027-03-09T10:00:00Z');
 
@@ -9,6 +15,23 @@ it.each([
   ['2027-03-09T09:59:59Z', 'missing'],
 ])('an unsubmitted assignment with dueAt %s is %s', (dueAt, expectedState) => {
   expect(getSubmissionState({ dueAt }, null, now)).toBe(expectedState);
+});
+
+it.each([
+  [{ progress: null, mySubmission: null }, true],
+  [{ progress: null, mySubmission: {} }, false],
+  [{ progress: { unscoredCount: 1 }, mySubmission: null }, true],
+  [{ progress: { unscoredCount: 0 }, mySubmission: null }, false],
+])('isAssignmentPending of %j is %s', (assignment, expected) => {
+  expect(isAssignmentPending(assignment)).toBe(expected);
+});
+
+it.each([
+  ['2027-03-12T09:00:00Z', { unit: 'day', count: 2 }],
+  ['2027-03-10T09:59:00Z', { unit: 'hour', count: 23 }],
+  ['2027-03-09T10:00:30Z', { unit: 'minute', count: 1 }],
+])('the time left until dueAt %s is %j', (dueAt, expected) => {
+  expect(getTimeLeft({ dueAt }, now)).toEqual(expected);
 });
 
 it('sortAssignments puts the nearest upcoming first, then the most recent past', () => {

@@ -1,6 +1,8 @@
 import {
   DAY_MS,
+  HOUR_MS,
   isPastDue,
+  MINUTE_MS,
   type Assignment,
   type Enrollment,
   type MemberSummary,
@@ -25,6 +27,22 @@ export function getSubmissionState(
   if (submission) return submission.late ? 'late' : 'submitted';
   if (isPastDue(assignment, now)) return 'missing';
   return Date.parse(assignment.dueAt) - now.getTime() <= DAY_MS ? 'dueSoon' : 'open';
+}
+
+/** The time until the due date, in its largest whole unit. */
+export function getTimeLeft(
+  { dueAt }: Assignment,
+  now: Date,
+): { unit: 'day' | 'hour' | 'minute'; count: number } {
+  const remainingMs = Date.parse(dueAt) - now.getTime();
+  if (remainingMs >= DAY_MS) return { unit: 'day', count: Math.floor(remainingMs / DAY_MS) };
+  if (remainingMs >= HOUR_MS) return { unit: 'hour', count: Math.floor(remainingMs / HOUR_MS) };
+  return { unit: 'minute', count: Math.ceil(remainingMs / MINUTE_MS) };
+}
+
+/** Whether the student has yet to submit it, or the lecturer has submissions to score. */
+export function isAssignmentPending({ progress, mySubmission }: Assignment): boolean {
+  return progress ? progress.unscoredCount > 0 : !mySubmission;
 }
 
 /** Orders upcoming assignments by the nearest due date, then past ones by the most recent. */

@@ -1,4 +1,5 @@
 import {
+  findNextMeeting,
   getCourseInitials,
   isMeetingInProgress,
   shiftMeetingEnd,
@@ -24,6 +25,18 @@ it.each([
   const term = { startDate: '2027-02-01', endDate: '2027-03-14' };
 
   expect(isMeetingInProgress(meeting, term, now)).toBe(expected);
+});
+
+it.each([
+  { date: '2027-03-09', time: '09:39', expected: '2027-03-09' },
+  { date: '2027-03-09', time: '09:40', expected: '2027-03-16' },
+  { date: '2027-01-05', time: '12:00', expected: '2027-02-02' },
+  { date: '2027-05-19', time: '07:00', expected: undefined },
+])('findNextMeeting gives $expected on $date at $time', ({ expected, ...now }) => {
+  const meeting = { weekday: 2, start: '08:00', end: '09:40', room: '' };
+  const term = { startDate: '2027-02-01', endDate: '2027-05-23' };
+
+  expect(findNextMeeting([meeting], term, now)?.date).toBe(expected);
 });
 
 it.each([

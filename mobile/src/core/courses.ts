@@ -1,4 +1,5 @@
 import {
+  addDays,
   getWeekday,
   MINUTE_MS,
   toMinuteOfDay,
@@ -45,6 +46,20 @@ export function isMeetingInProgress(
 
 export function isSectionInProgress({ meetings }: Section, term: Term, now: CampusTime): boolean {
   return meetings.some(meeting => isMeetingInProgress(meeting, term, now));
+}
+
+/** The meeting in progress, or else the next one within the term. */
+export function findNextMeeting(
+  meetings: Meeting[],
+  term: Pick<Term, 'startDate' | 'endDate'>,
+  now: CampusTime,
+): (Meeting & { date: string }) | undefined {
+  const firstDate = now.date < term.startDate ? term.startDate : now.date;
+  // The eighth day holds the next occurrence of a meeting that ended today.
+  return Array.from({ length: 8 }, (_value, dayOffset) => addDays(firstDate, dayOffset))
+    .flatMap(date => sortMeetings(meetings).map(meeting => ({ ...meeting, date })))
+    .filter(meeting => isMeetingHeldOn(meeting, term, meeting.date))
+    .find(({ date, end }) => date > now.date || end > now.time);
 }
 
 /** Keeps the order of the other sections. */

@@ -13,6 +13,7 @@ import {
   ListRow,
   Notice,
   OnlineButton,
+  Row,
   RowCard,
   ScrollContent,
   Text,
@@ -89,7 +90,12 @@ function OwnSubmission({ submission }: { submission: Submission | null }): React
         <ListRow
           leading={<IconTile icon="star-outline" />}
           title={t('assignments.score')}
-          trailing={<Text variant="title">{formatNumber(submission.score)}</Text>}
+          trailing={
+            <Row gap="xs" align="baseline">
+              <Text variant="title">{formatNumber(submission.score)}</Text>
+              <Text variant="secondary">/ 100</Text>
+            </Row>
+          }
         />
       )}
     </RowCard>

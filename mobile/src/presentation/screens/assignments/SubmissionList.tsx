@@ -14,6 +14,7 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
 import { useNow } from '@hooks/useNow';
 import { Badge, FilterChips, MemberRow, QueryList, Row, Text } from '@presentation/components';
+import { joinDetails } from '@shared/formatter';
 import { AssignmentSummary, type AssignmentProps } from './AssignmentSummary';
 import { SubmissionBadge } from './SubmissionBadge';
 
@@ -24,8 +25,14 @@ function SubmissionRow({ assignment, student, submission, now }: SubmissionRowPr
   const { formatNumber, formatRelativeTime } = useFormatter();
   const navigation = useAppNavigation();
   if (!submission) {
-    const badge = <SubmissionBadge state={isPastDue(assignment, now) ? 'missing' : 'open'} />;
-    return <MemberRow member={student} subtitle={student.memberNumber} trailing={badge} />;
+    const isMissing = isPastDue(assignment, now);
+    return (
+      <MemberRow
+        member={student}
+        subtitle={joinDetails(student.memberNumber, !isMissing && t('assignments.states.open'))}
+        trailing={isMissing && <SubmissionBadge state="missing" />}
+      />
+    );
   }
 
   const { assignmentId, studentId, score } = submission;

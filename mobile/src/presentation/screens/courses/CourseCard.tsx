@@ -7,14 +7,13 @@ import {
 } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isSectionInProgress, sortMeetings } from '@core/courses';
+import { isSectionInProgress } from '@core/courses';
 import { useSession } from '@hooks/auth/useSession';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useFormatter } from '@hooks/useFormatter';
-import { Badge, Card, Column, Icon, Row, Text, type IconName } from '@presentation/components';
-import { spacing } from '@presentation/theme';
+import { Badge, Card, Column, Row, Text } from '@presentation/components';
 import { CourseTile } from './CourseTile';
-import { describeSection, summarizeMeetings } from './sectionLabels';
+import { MeetingSummary } from './MeetingSummary';
+import { describeSection } from './sectionLabels';
 
 interface CourseCardProps {
   section: Section;
@@ -41,24 +40,10 @@ function StatusBadges({ section, term, due, now }: CourseCardProps): ReactNode {
   );
 }
 
-function IconLabel({ icon, text }: { icon: IconName; text: string }): ReactNode {
-  return (
-    <Row gap="xs" style={{ maxWidth: '100%' }}>
-      <Icon name={icon} size={16} />
-      <Text variant="secondary" numberOfLines={1}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
-
 export function CourseCard(props: CourseCardProps): ReactNode {
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const navigation = useAppNavigation();
   const { section } = props;
-  const rooms = new Set(sortMeetings(section.meetings).map(meeting => meeting.room));
-  const roomsText = Array.from(rooms).filter(Boolean).join(', ');
 
   return (
     <Card
@@ -76,13 +61,7 @@ export function CourseCard(props: CourseCardProps): ReactNode {
         </Column>
         <StatusBadges {...props} />
       </Row>
-      <Row wrap gap="xs" style={{ columnGap: spacing.lg }}>
-        <IconLabel
-          icon="clock-outline"
-          text={summarizeMeetings(formatter, section.meetings) || t('courses.noMeetings')}
-        />
-        {roomsText ? <IconLabel icon="map-marker-outline" text={roomsText} /> : null}
-      </Row>
+      <MeetingSummary meetings={section.meetings} />
     </Card>
   );
 }

@@ -30,12 +30,13 @@ import { describeSection } from './sectionLabels';
 interface TabContentProps {
   section: SectionDetail;
   tab: CourseTab;
+  onSelectTab(tab: CourseTab): void;
 }
 
-function TabContent({ section, tab }: TabContentProps): ReactNode {
+function TabContent({ section, tab, onSelectTab }: TabContentProps): ReactNode {
   switch (tab) {
     case 'overview':
-      return <OverviewTab section={section} />;
+      return <OverviewTab section={section} onSelectTab={onSelectTab} />;
     case 'materials':
       return <MaterialsTab section={section} />;
     case 'announcements':
@@ -53,11 +54,7 @@ function TabContent({ section, tab }: TabContentProps): ReactNode {
   }
 }
 
-function CourseDetail({
-  section,
-  tab,
-  onSelectTab,
-}: TabContentProps & { onSelectTab(tab: CourseTab): void }): ReactNode {
+function CourseDetail({ section, tab, onSelectTab }: TabContentProps): ReactNode {
   const { t } = useTranslation();
   const hue = useCourseHue(section.courseId);
   const isAdmin = useSession().member.role === 'admin';
@@ -83,7 +80,7 @@ function CourseDetail({
       }
     >
       <Column fill style={{ marginTop: spacing.md }}>
-        <TabContent section={section} tab={tab} />
+        <TabContent section={section} tab={tab} onSelectTab={onSelectTab} />
       </Column>
       {section.canManage && <AttendancePrefetch sectionId={section.id} />}
     </Screen>

@@ -1,14 +1,14 @@
-import { toCampusTime, type SectionDetail } from '@sivitas/contract';
+import type { SectionDetail } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isMeetingInProgress, sortMeetings } from '@core/courses';
+import { sortMeetings } from '@core/courses';
+import type { CourseTab } from '@core/routes/courses';
+import { useAssignmentsQuery } from '@hooks/assignments/assignmentQueries';
 import { useSession } from '@hooks/auth/useSession';
 import { useSectionQuery } from '@hooks/courses/sectionQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
 import { useFormatter } from '@hooks/useFormatter';
-import { useNow } from '@hooks/useNow';
 import {
-  Badge,
   IconTile,
   ListRow,
   Notice,
@@ -17,17 +17,18 @@ import {
   TitledBlock,
 } from '@presentation/components';
 import { useCourseHue } from '@presentation/theme';
+import { PendingAssignments } from '../assignments/PendingAssignments';
 import { RosterPreview } from '../enrollments/RosterPreview';
+import { NextClassCard } from './NextClassCard';
 import { describeMeetingTime } from './sectionLabels';
+import { TabShortcuts } from './TabShortcuts';
 
 function Schedule({ section }: { section: SectionDetail }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const { member, institution } = useSession();
+  const { member } = useSession();
   const hue = useCourseHue(section.courseId);
-  const now = toCampusTime(useNow(), institution.timezone);
-  const term = { startDate: section.termStartDate, endDate: section.termEndDate };
   const editAction = {
     label: t('common.actions.edit'),
     onPress: (): void => navigation.navigate('SectionForm', { sectionId: section.id }),
@@ -45,11 +46,6 @@ function Schedule({ section }: { section: SectionDetail }): ReactNode {
             leading={<IconTile icon="clock-outline" hue={hue} />}
             title={describeMeetingTime(formatter, meeting)}
             subtitle={meeting.room || t('courses.noRoom')}
-            trailing={
-              isMeetingInProgress(meeting, term, now) && (
-                <Badge hue="amber" label={t('courses.now')} />
-              )
-            }
           />
         ))}
         {section.meetings.length === 0 && (
@@ -63,17 +59,14 @@ function Schedule({ section }: { section: SectionDetail }): ReactNode {
   );
 }
 
-export function OverviewTab({ section }: { section: SectionDetail }): ReactNode {
+function About({ section }: { section: SectionDetail }): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const navigation = useAppNavigation();
   const hue = useCourseHue(section.courseId);
 
   return (
-    <ScrollContent query={useSectionQuery(section.id)}>
-      {section.isArchived && (
-        <Notice tone="neutral" icon="archive-outline" message={t('courses.archivedNotice')} />
-      )}
+    <TitledBlock title={t('courses.about')}>
       <RowCard>
         <ListRow
           leading={<IconTile icon="human-male-board" hue={hue} />}
@@ -87,7 +80,39 @@ export function OverviewTab({ section }: { section: SectionDetail }): ReactNode 
           subtitle={`${formatDate(section.termStartDate, 'medium')} – ${formatDate(section.termEndDate, 'medium')}`}
         />
       </RowCard>
+    </TitledBlock>
+  );
+}
+
+interface OverviewTabProps {
+  section: SectionDetail;
+  onSelectTab(tab: CourseTab): void;
+}
+
+export function OverviewTab({ section, onSelectTab }: OverviewTabProps): ReactNode {
+  const { t } = useTranslation();
+  const sectionQuery = useSectionQuery(section.id);
+  const assignmentsQuery = useAssignmentsQuery(section.id);
+  const refetch = (): Promise<unknown> =>
+    Promise.all([sectionQuery.refetch(), assignmentsQuery.refetch()]);
+
+  return (
+    <ScrollContent query={{ ...sectionQuery, refetch }}>
+      {section.isArchived ? (
+        <Notice tone="neutral" icon="archive-outline" message={t('courses.archivedNotice')} />
+      ) : (
+        <NextClassCard section={section} />
+      )}
+      <TabShortcuts courseId={section.courseId} onSelectTab={onSelectTab} />
+      {!section.isArchived && (
+        <PendingAssignments
+          section={section}
+          assignments={assignmentsQuery.data ?? []}
+          onSeeAll={() => onSelectTab('assignments')}
+        />
+      )}
       <Schedule section={section} />
+      <About section={section} />
       {section.canManage && <RosterPreview section={section} />}
     </ScrollContent>
   );

@@ -84,6 +84,15 @@ describe('a course', () => {
     await waitFor(() => expect(screen.getByText(MEETING_TIME)).toBeOnTheScreen());
   });
 
+  it('lists the work that its student has yet to submit', async () => {
+    const { campus, student, section } = await createTaughtSection();
+    await insertAssignment(campus, { sectionId: section.id, title: 'Diagram ER' });
+
+    await renderApp({ member: student, link: `courses/${section.id}` });
+
+    await waitFor(() => expect(screen.getByText('Diagram ER')).toBeOnTheScreen());
+  });
+
   it('shows the roster to its lecturer', async () => {
     const { lecturer, section } = await createTaughtSection();
 

@@ -1,6 +1,7 @@
 import type { Meeting, Section } from '@sivitas/contract';
 import type { TFunction } from 'i18next';
 import { sortMeetings } from '@core/courses';
+import { abbreviateRoom } from '@core/timetable';
 import { joinDetails, type Formatter } from '@shared/formatter';
 
 /** `IF2140 · Class B · 4 SKS` */
@@ -28,6 +29,12 @@ export function summarizeMeetings(
         `${formatWeekday(weekday, 'weekdayAbbreviation')} ${formatTime(start)}`,
     )
     .join(', ');
+}
+
+/** `Gedung B 204`, or `Lab 2, B 201` for several rooms. */
+export function summarizeRooms(meetings: Meeting[]): string {
+  const rooms = Array.from(new Set(sortMeetings(meetings).map(({ room }) => room))).filter(Boolean);
+  return (rooms.length > 1 ? rooms.map(abbreviateRoom) : rooms).join(', ');
 }
 
 /** `Tuesday, 13.00 – 14.40 WIB` */

@@ -1,8 +1,18 @@
 const en = {
   assignment: 'Assignment',
+  toSubmit: 'To submit',
+  toScore: 'To score',
   past: 'Past due date',
   due: 'Due: {{time}}',
   dueAtTime: 'Due at {{time}}',
+  timeLeft: {
+    day_one: '{{count}} day left',
+    day_other: '{{count}} days left',
+    hour_one: '{{count}} hour left',
+    hour_other: '{{count}} hours left',
+    minute_one: '{{count}} minute left',
+    minute_other: '{{count}} minutes left',
+  },
   states: {
     open: 'Not submitted',
     dueSoon: 'Not submitted yet',
@@ -24,7 +34,7 @@ const en = {
   instructions: 'Instructions',
   dueDate: 'Due date',
   dueNotice:
-    'Students can replace their file until the due date. A first file after it is marked late.',
+    'Students can replace their file until the due date. Work first submitted after it is marked late.',
   movedDueNotice: 'Moving the due date also changes which submissions count as late.',
   delete: 'Delete assignment',
   deleteTitle: 'Delete this assignment?',
@@ -69,9 +79,19 @@ const en = {
 
 const id: typeof en = {
   assignment: 'Tugas',
+  toSubmit: 'Perlu dikumpulkan',
+  toScore: 'Perlu dinilai',
   past: 'Lewat tenggat',
   due: 'Tenggat: {{time}}',
   dueAtTime: 'Tenggat pukul {{time}}',
+  timeLeft: {
+    day_one: '{{count}} hari lagi',
+    day_other: '{{count}} hari lagi',
+    hour_one: '{{count}} jam lagi',
+    hour_other: '{{count}} jam lagi',
+    minute_one: '{{count}} menit lagi',
+    minute_other: '{{count}} menit lagi',
+  },
   states: {
     open: 'Belum dikumpulkan',
     dueSoon: 'Belum dikumpulkan',
@@ -93,15 +113,15 @@ const id: typeof en = {
   instructions: 'Petunjuk',
   dueDate: 'Tenggat',
   dueNotice:
-    'Mahasiswa dapat mengganti berkas hingga tenggat. Berkas pertama sesudahnya ditandai terlambat.',
-  movedDueNotice: 'Mengubah tenggat juga mengubah pengumpulan yang dihitung terlambat.',
+    'Mahasiswa dapat mengganti berkas hingga tenggat. Yang baru mengumpulkan setelah tenggat ditandai terlambat.',
+  movedDueNotice: 'Jika tenggat diubah, tanda terlambat ikut disesuaikan.',
   delete: 'Hapus tugas',
   deleteTitle: 'Hapus tugas ini?',
   deleteMessage:
     'Mahasiswa tidak akan melihat “{{title}}” lagi. Tindakan ini tidak dapat dibatalkan.',
   deleted: 'Tugas dihapus',
 
-  yourWork: 'Pekerjaan Anda',
+  yourWork: 'Tugas Anda',
   noFile: 'Belum ada berkas',
   submit: 'Kumpulkan tugas',
   replace: 'Ganti berkas',
