@@ -35,7 +35,7 @@ async function createSection(page: Page, lecturer: TestMember): Promise<void> {
   await pickDateTime(page, 'Starts', { time: '13:00' });
   await fillField(page, 'Room (optional)', 'Gedung B 204');
   await pressButton(page, 'Create section');
-  await getVisibleText(page, 'Class A · Ganjil').waitFor();
+  await getVisibleText(page, 'Class A').waitFor();
 }
 
 test("an empty institution's first section reaches its lecturer", async ({ page, campus }) => {

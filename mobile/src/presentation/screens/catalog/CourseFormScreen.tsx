@@ -10,6 +10,7 @@ import {
   FormScreen,
   FormTextField,
   getNextFieldProps,
+  Notice,
   Row,
   useValidatedForm,
 } from '@presentation/components';
@@ -66,6 +67,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
         hint={t('catalog.course.unitHint')}
         autoCapitalize="words"
       />
+      {!course && <Notice message={t('catalog.course.sectionsNotice')} />}
     </FormScreen>
   );
 }

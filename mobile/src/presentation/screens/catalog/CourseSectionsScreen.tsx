@@ -1,4 +1,4 @@
-import type { Course, CourseSection } from '@sivitas/contract';
+import type { Course } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
@@ -8,57 +8,21 @@ import {
   useDeleteCourseMutation,
 } from '@hooks/courses/courseQueries';
 import { useAppNavigation } from '@hooks/useAppNavigation';
-import { useFormatter } from '@hooks/useFormatter';
 import {
   Column,
   IconButton,
-  ListRow,
   OnlineButton,
   QueryFallbackScreen,
   QueryList,
   Screen,
-  Text,
+  SectionHeading,
   TintedHeader,
   useConfirmation,
 } from '@presentation/components';
 import { spacing, useCourseHue, useTheme } from '@presentation/theme';
 import { joinDetails } from '@shared/formatter';
-import { summarizeMeetings } from '../courses/sectionLabels';
-import { SeatsBadge } from '../enrollments/SeatsBadge';
+import { SectionCard } from './SectionCard';
 import { useSectionMenu } from './useSectionMenu';
-
-function SectionRow({
-  section,
-  onOpenMenu,
-}: {
-  section: CourseSection;
-  onOpenMenu(): void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const navigation = useAppNavigation();
-  const title = joinDetails(t('courses.className', { name: section.name }), section.termName);
-  return (
-    <ListRow
-      title={title}
-      subtitle={section.lecturerName}
-      trailing={<SeatsBadge section={section} />}
-      action={
-        <IconButton
-          variant="plain"
-          icon="dots-horizontal"
-          label={`${t('common.actions.more')}: ${title}`}
-          onPress={onOpenMenu}
-        />
-      }
-      onPress={() => navigation.navigate('CourseDetail', { sectionId: section.id })}
-    >
-      <Text variant="secondary">
-        {summarizeMeetings(formatter, section.meetings) || t('courses.noMeetings')}
-      </Text>
-    </ListRow>
-  );
-}
 
 function CourseActions({
   course,
@@ -141,25 +105,28 @@ function CourseSections({ course }: { course: Course }): ReactNode {
         />
       }
     >
-      <QueryList
-        query={sectionsQuery}
-        items={sectionsQuery.data}
-        getKey={section => section.id}
-        header={
-          <Text role="heading" variant="heading" style={{ marginTop: spacing.md }}>
-            {t('catalog.sections')}
-          </Text>
-        }
-        renderItem={section => (
-          <SectionRow section={section} onOpenMenu={() => showSectionMenu(section)} />
-        )}
-        empty={{
-          hue,
-          icon: 'human-male-board',
-          title: t('catalog.noSectionsTitle'),
-          message: t('catalog.noSectionsMessage'),
-        }}
-      />
+      <Column fill style={{ marginTop: spacing.xs }}>
+        <QueryList
+          query={sectionsQuery}
+          items={sectionsQuery.data}
+          getKey={section => section.id}
+          layout="cards"
+          renderItem={(section, index) => (
+            <>
+              {section.termId !== sectionsQuery.data?.[index - 1]?.termId && (
+                <SectionHeading title={section.termName} />
+              )}
+              <SectionCard section={section} onOpenMenu={() => showSectionMenu(section)} />
+            </>
+          )}
+          empty={{
+            hue,
+            icon: 'human-male-board',
+            title: t('catalog.noSectionsTitle'),
+            message: t('catalog.noSectionsMessage'),
+          }}
+        />
+      </Column>
     </Screen>
   );
 }

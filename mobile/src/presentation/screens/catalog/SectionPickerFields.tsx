@@ -26,7 +26,7 @@ export function CourseField({ control }: { control: Control<SectionInput> }): Re
         icon="book-open-page-variant-outline"
         label={t('courses.course')}
         valueText={course && joinDetails(course.code, course.title)}
-        placeholder={t(field.value ? 'common.loading' : 'common.form.choose')}
+        placeholder={t(field.value ? 'common.loading' : 'catalog.section.chooseCourse')}
         errorMessage={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
@@ -66,7 +66,7 @@ export function LecturerField({
         icon="account-search-outline"
         label={t('common.roles.lecturer')}
         valueText={lecturerName}
-        placeholder={t('common.form.choose')}
+        placeholder={t('catalog.section.chooseLecturer')}
         errorMessage={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />

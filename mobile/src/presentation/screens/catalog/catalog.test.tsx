@@ -147,7 +147,7 @@ describe('enrollments', () => {
     await insertEnrollment(campus, { sectionId: section.id, studentId });
     await insertMember(campus, { fullName: 'Sutarno' });
     await openAsAdmin(campus, 'admin/enrollments');
-    await pressButton(/Basis Data A/);
+    await pressButton(/Basis Data/);
     await pressButton('Add students');
 
     await pressButton(/Sutarno/);

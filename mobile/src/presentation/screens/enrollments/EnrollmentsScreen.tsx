@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getSectionTitle } from '@core/names';
 import type { ScreenProps } from '@core/routes';
 import { useTermSectionsQuery } from '@hooks/courses/sectionQueries';
 import { useTermSelection } from '@hooks/courses/useTermSelection';
@@ -40,12 +39,16 @@ export function EnrollmentsScreen({ navigation }: ScreenProps<'Enrollments'>): R
         renderItem={section => (
           <ListRow
             leading={<CourseTile courseId={section.courseId} title={section.courseTitle} />}
-            title={getSectionTitle(section)}
+            title={section.courseTitle}
+            subtitle={joinDetails(
+              section.courseCode,
+              t('courses.className', { name: section.name }),
+            )}
             trailing={<SeatsBadge section={section} />}
             onPress={() => navigation.navigate('SectionRoster', { sectionId: section.id })}
           >
             <Text variant="secondary" numberOfLines={1}>
-              {joinDetails(section.courseCode, section.lecturerName)}
+              {section.lecturerName}
             </Text>
           </ListRow>
         )}
