@@ -6,12 +6,16 @@ import { useAppNavigation } from '@hooks/useAppNavigation';
 import {
   IconTile,
   ListRow,
-  QueryContent,
+  Notice,
   RowCard,
   Screen,
+  ScrollContent,
+  Skeleton,
   TabHeader,
   TitledBlock,
+  type QueryState,
 } from '@presentation/components';
+import { describeFailure } from '@shared/failureMessages';
 import { SetupChecklist } from './SetupChecklist';
 import { TermFigures } from './TermFigures';
 
@@ -38,7 +42,21 @@ function ToolRow({ tool, onPress }: { tool: keyof typeof tileByTool; onPress(): 
   );
 }
 
-function Summary({ overview }: { overview: AdminOverview }): ReactNode {
+/** A failure here leaves the tools below usable. */
+function Summary({ query }: { query: QueryState<AdminOverview> }): ReactNode {
+  const { t } = useTranslation();
+  const { data: overview, error, refetch } = query;
+  if (!overview) {
+    return (
+      error && (
+        <Notice
+          tone="warning"
+          message={describeFailure(t, error)}
+          action={{ label: t('common.actions.retry'), onPress: refetch }}
+        />
+      )
+    );
+  }
   const { activeTerm, isCompleteBySetupStep } = overview;
   // An enrollment needs every earlier step.
   return activeTerm && isCompleteBySetupStep.enrollment ? (
@@ -48,37 +66,49 @@ function Summary({ overview }: { overview: AdminOverview }): ReactNode {
   );
 }
 
-export function AdminScreen(): ReactNode {
+function Tools(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   return (
+    <>
+      <TitledBlock title={t('admin.manage')}>
+        <RowCard>
+          <ToolRow tool="members" onPress={() => navigate('Members')} />
+          <ToolRow tool="terms" onPress={() => navigate('Terms')} />
+          <ToolRow tool="courses" onPress={() => navigate('CourseCatalog')} />
+          <ToolRow tool="enrollments" onPress={() => navigate('Enrollments')} />
+          <ToolRow
+            tool="announcement"
+            onPress={() => navigate('AnnouncementForm', { scope: 'campus' })}
+          />
+        </RowCard>
+      </TitledBlock>
+      <TitledBlock title={t('admin.records')}>
+        <RowCard>
+          <ToolRow tool="import" onPress={() => navigate('Import')} />
+          <ToolRow tool="gradeExport" onPress={() => navigate('GradeExport')} />
+          <ToolRow tool="auditLog" onPress={() => navigate('AuditLog', {})} />
+        </RowCard>
+      </TitledBlock>
+    </>
+  );
+}
+
+export function AdminScreen(): ReactNode {
+  const { t } = useTranslation();
+  const overviewQuery = useAdminOverviewQuery();
+  return (
     <Screen header={<TabHeader title={t('common.tabs.Admin')} />}>
-      <QueryContent query={useAdminOverviewQuery()}>
-        {overview => (
+      <ScrollContent query={overviewQuery}>
+        {overviewQuery.isLoading ? (
+          <Skeleton shape="detail" />
+        ) : (
           <>
-            <Summary overview={overview} />
-            <TitledBlock title={t('admin.manage')}>
-              <RowCard>
-                <ToolRow tool="members" onPress={() => navigate('Members')} />
-                <ToolRow tool="terms" onPress={() => navigate('Terms')} />
-                <ToolRow tool="courses" onPress={() => navigate('CourseCatalog')} />
-                <ToolRow tool="enrollments" onPress={() => navigate('Enrollments')} />
-                <ToolRow
-                  tool="announcement"
-                  onPress={() => navigate('AnnouncementForm', { scope: 'campus' })}
-                />
-              </RowCard>
-            </TitledBlock>
-            <TitledBlock title={t('admin.records')}>
-              <RowCard>
-                <ToolRow tool="import" onPress={() => navigate('Import')} />
-                <ToolRow tool="gradeExport" onPress={() => navigate('GradeExport')} />
-                <ToolRow tool="auditLog" onPress={() => navigate('AuditLog', {})} />
-              </RowCard>
-            </TitledBlock>
+            <Summary query={overviewQuery} />
+            <Tools />
           </>
         )}
-      </QueryContent>
+      </ScrollContent>
     </Screen>
   );
 }
