@@ -65,7 +65,7 @@ const id: typeof en = {
   title: 'Log audit',
   recordTitle: 'Riwayat perubahan',
   emptyTitle: 'Belum ada perubahan tercatat',
-  emptyMessage: 'Setiap perubahan muncul di sini, beserta pengubah dan waktunya.',
+  emptyMessage: 'Setiap perubahan muncul di sini, beserta siapa yang mengubah dan kapan.',
   operator: 'operator server',
   before: 'Sebelum',
   after: 'Sesudah',
