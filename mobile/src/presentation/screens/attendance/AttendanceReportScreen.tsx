@@ -107,7 +107,7 @@ export function AttendanceReportScreen({ route }: ScreenProps<'AttendanceReport'
           />
         </ScreenHeader>
       }
-      footer={<ExportButton sectionId={sectionId} title={sectionTitle} />}
+      footer={totals.length > 0 && <ExportButton sectionId={sectionId} title={sectionTitle} />}
     >
       <QueryList
         query={totalsQuery}

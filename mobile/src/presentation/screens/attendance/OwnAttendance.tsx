@@ -9,20 +9,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countMarks, findOwnStatus, sumCounts } from '@core/attendance';
 import { useAttendanceSessions } from '@hooks/attendance/attendanceQueries';
-import {
-  Badge,
-  Card,
-  Column,
-  Notice,
-  ProgressBar,
-  QueryList,
-  Row,
-  Text,
-} from '@presentation/components';
+import { Card, Column, Notice, ProgressBar, QueryList, Row, Text } from '@presentation/components';
 import { useCourseHue, type Hue } from '@presentation/theme';
 import { formatRate } from './formatRate';
 import { SessionRow } from './SessionRow';
-import { appearanceByStatus } from './statusAppearance';
+import { StatusBadge } from './StatusBadge';
 import { StatusTotals } from './StatusTotals';
 
 function RateCard({ counts, hue }: { counts: AttendanceCounts; hue: Hue }): ReactNode {
@@ -59,13 +50,6 @@ function RateCard({ counts, hue }: { counts: AttendanceCounts; hue: Hue }): Reac
   );
 }
 
-function OwnStatusBadge({ counts }: { counts: AttendanceCounts }): ReactNode {
-  const { t } = useTranslation();
-  const status = findOwnStatus(counts);
-  if (!status) return <Badge label={t('attendance.unmarked')} />;
-  return <Badge {...appearanceByStatus[status]} label={t(`attendance.statuses.${status}`)} />;
-}
-
 export function OwnAttendance({ section }: { section: Section }): ReactNode {
   const { t } = useTranslation();
   const hue = useCourseHue(section.courseId);
@@ -79,7 +63,7 @@ export function OwnAttendance({ section }: { section: Section }): ReactNode {
         <SessionRow
           session={session}
           hue={hue}
-          trailing={<OwnStatusBadge counts={session.counts} />}
+          trailing={<StatusBadge status={findOwnStatus(session.counts)} />}
         />
       )}
       header={sessions?.length ? <RateCard counts={sumCounts(sessions)} hue={hue} /> : null}

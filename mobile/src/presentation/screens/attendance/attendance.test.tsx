@@ -145,7 +145,7 @@ describe('a session', () => {
   it('is read-only for the lecturer after 7 days', async () => {
     await openSavedSession(await createClass(), -8);
 
-    expect(screen.getByRole('radio', { name: 'Ayu Lestari: Present' })).toBeDisabled();
+    expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
   });
 
   it('is offered first when its date is opened again', async () => {
