@@ -8,6 +8,7 @@ import type { ScreenProps } from '@core/routes';
 import { getEditedScore } from '@core/scoreDrafts';
 import { useSavedDraftCleanup } from '@hooks/grades/useScoreDrafts';
 import { useAppSelector } from '@hooks/useAppStore';
+import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
 import {
   Column,
   FilterChips,
@@ -76,17 +77,23 @@ function GradeEditor({
   const list = useRef<FlashListRef<GradebookStudent>>(null);
   const focus = useScoreFocus(matchingStudents, list);
   const emptyState = useEmptyGradebookState(gradebook);
+  // Above a small phone's keyboard, the chips would take the height of a whole row.
+  const isKeyboardShown = useIsKeyboardShown();
   useSavedDraftCleanup(gradebook);
 
   return (
     <Screen
       header={
         <ScreenHeader
-          title={t('grades.editor.title')}
+          title={
+            canScore
+              ? t('grades.editor.componentTitle', { component: component.name })
+              : t('grades.editor.title')
+          }
           subtitle={getGradebookTitle(gradebook)}
           actions={canScore && <ScoreEditorMenu gradebook={gradebook} component={component} />}
         >
-          {canScore && (
+          {canScore && !isKeyboardShown && (
             <FilterChips
               choices={components.map(({ id, name }) => ({ value: id, label: name }))}
               value={component.id}

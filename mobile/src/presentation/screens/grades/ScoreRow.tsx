@@ -48,7 +48,7 @@ export const ScoreRow = memo(function ScoreRow({
   const savedScore = getSavedScore(student, component);
 
   return (
-    <Row gap="md" paddingX="lg" paddingY="md">
+    <Row gap="md" paddingX="lg" style={styles.row}>
       <Column fill>
         <Text variant="bodyStrong" numberOfLines={2}>
           {student.fullName}
@@ -110,6 +110,7 @@ export const ScoreRow = memo(function ScoreRow({
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  row: { paddingVertical: 10 },
   box: { width: 100, minHeight: sizes.touchTarget, paddingHorizontal: spacing.xs },
   score: { fontFamily: fonts.bold, fontSize: typography.heading.fontSize, textAlign: 'center' },
   // It sits on the box's border, so that the row keeps its height while a score is typed.

@@ -42,7 +42,8 @@ const en = {
   },
   editor: {
     title: 'Enter scores',
-    search: 'Name or student number',
+    componentTitle: '{{component}} scores',
+    search: 'Name or member number',
     scoreLabel: '{{component}} score of {{name}}',
     finalGrade: 'Final {{finalScore, number}} ({{letter}})',
     mean: 'Average {{meanScore, number}}',
@@ -139,7 +140,7 @@ const id: typeof en = {
   spreadsheet: 'Lembar kerja',
   spreadsheetDescription: 'Unduh atau unggah daftar nilai',
   noComponentsTitle: 'Belum ada komponen nilai',
-  noComponentsMessage: 'Tentukan penyusun nilai akhir, misalnya tugas, UTS, dan UAS.',
+  noComponentsMessage: 'Tentukan komponen nilai akhir, misalnya tugas, UTS, dan UAS.',
   noStudentsTitle: 'Belum ada mahasiswa',
   noStudentsMessage: 'Mahasiswa muncul di sini setelah didaftarkan administrasi kampus.',
   summary: { students: 'Peserta', mean: 'Rata-rata', blanks: 'Nilai kosong' },
@@ -163,6 +164,7 @@ const id: typeof en = {
   },
   editor: {
     title: 'Isi nilai',
+    componentTitle: 'Nilai {{component}}',
     search: 'Nama atau NIM',
     scoreLabel: 'Nilai {{component}} untuk {{name}}',
     finalGrade: 'Akhir {{finalScore, number}} ({{letter}})',
@@ -190,7 +192,7 @@ const id: typeof en = {
     done_other: '{{count}} nilai disalin. Periksa, lalu simpan.',
     noScores: 'Belum dinilai',
     emptyTitle: 'Belum ada tugas',
-    emptyMessage: 'Nilai dahulu pengumpulan di tab Tugas, lalu salin ke sini.',
+    emptyMessage: 'Beri nilai di tab Tugas terlebih dahulu, lalu salin ke sini.',
   },
   preview: {
     title: 'Rekap nilai',
