@@ -16,6 +16,8 @@ export interface Shot {
   /** The deep link path, or a function that finds it through the login's own API access. */
   link?: string | ((api: ApiClient) => Promise<string>);
   states?: ShotState[];
+  /** The picture shows a spinner, so the recorder does not wait for the end of loading. */
+  isBusy?: boolean;
   /** Leads from the linked screen to the picture. It must save nothing, because shots share data. */
   prepare?(page: Page, t: TFunction): Promise<unknown>;
 }

@@ -65,7 +65,7 @@ export class ShotRecorder {
     await this.openVariant(variant);
     await this.waitUntilLoaded();
     await this.shot.prepare?.(this.page, createI18n(variant.language ?? 'en').t);
-    await this.waitUntilLoaded();
+    if (!this.shot.isBusy) await this.waitUntilLoaded();
   }
 
   /** Waits for two identical frames, so that no picture shows a layout in progress. */

@@ -64,7 +64,10 @@ export async function seedElectives(context: SeedContext): Promise<void> {
       {
         name: 'A',
         capacity: 12,
-        meetings: [{ weekday: 6, start: '09:00', end: '10:40', room: 'Studio 3' }],
+        meetings: [
+          { weekday: 4, start: '18:30', end: '20:10', room: 'Studio 3' },
+          { weekday: 6, start: '09:00', end: '10:40', room: 'Studio 3' },
+        ],
         students: [organizer, ...architectureStudents.slice(10, 21)],
       },
     ],

@@ -21,6 +21,12 @@ async function chooseTestStudent(page: Page, t: TFunction): Promise<void> {
   await pressButton(page, /13525014/);
 }
 
+async function openDeleteSheet(page: Page, t: TFunction): Promise<void> {
+  await pressButton(page, t('common.actions.more'));
+  await pressButton(page, t('catalog.section.delete'));
+  await page.getByText(t('catalog.section.deleteMessage')).waitFor();
+}
+
 export const shots: Shot[] = [
   { name: 'list', login: 'student', link: 'courses', states: ['loading', 'empty', 'error'] },
   { name: 'list-lecturer', login: 'lecturer', link: 'courses' },
@@ -31,6 +37,17 @@ export const shots: Shot[] = [
     link: linkToSection('/sections', 'Basis Data'),
     states: ['loading', 'error', 'denied'],
   },
+  {
+    name: 'overview-in-class',
+    login: 'student',
+    link: linkToSection('/sections', 'Struktur Data'),
+  },
+  {
+    name: 'overview-archived',
+    login: 'student',
+    link: async api =>
+      `courses/${(await api.get('/me/transcript')).body.terms[0].grades[0].sectionId}`,
+  },
   { name: 'overview-lecturer', login: 'lecturer', link: linkToSection('/sections', 'Basis Data') },
   {
     name: 'overview-admin-menu',
@@ -40,6 +57,16 @@ export const shots: Shot[] = [
   },
   { name: 'timetable', login: 'student', link: 'timetable', states: ['loading', 'empty', 'error'] },
   { name: 'timetable-overlap', login: 'organizer', link: 'timetable' },
+  {
+    name: 'timetable-evening',
+    login: 'organizer',
+    link: 'timetable',
+    async prepare(page): Promise<void> {
+      for (const block of await page.getByRole('button', { name: /Fotografi/ }).all()) {
+        await block.evaluate(element => element.scrollIntoView({ block: 'nearest' }));
+      }
+    },
+  },
   { name: 'catalog', login: 'admin', link: 'admin/courses', states: ['loading', 'empty', 'error'] },
   {
     name: 'course-sections',
@@ -65,6 +92,12 @@ export const shots: Shot[] = [
     prepare: (page, t) => pressButton(page, t('catalog.section.create')),
   },
   {
+    name: 'section-form-lecturer',
+    login: 'admin',
+    link: 'admin/sections/form',
+    prepare: (page, t) => pressButton(page, new RegExp(`^${t('common.roles.lecturer')}`)),
+  },
+  {
     name: 'section-form-conflict',
     login: 'admin',
     link: linkToSection(ALL_SECTIONS_PATH, 'Struktur Data', buildFormLink),
@@ -80,9 +113,17 @@ export const shots: Shot[] = [
     name: 'section-delete',
     login: 'admin',
     link: linkToSection(ALL_SECTIONS_PATH, 'Robotika'),
+    prepare: openDeleteSheet,
+  },
+  {
+    name: 'section-delete-content',
+    login: 'admin',
+    link: linkToSection(ALL_SECTIONS_PATH, 'Basis Data'),
     async prepare(page, t): Promise<void> {
-      await pressButton(page, t('common.actions.more'));
+      await openDeleteSheet(page, t);
+      // The server refuses this first request, because the section holds content.
       await pressButton(page, t('catalog.section.delete'));
+      await page.getByText(t('catalog.section.deleteContentMessage')).waitFor();
     },
   },
   { name: 'enrollments', login: 'admin', link: 'admin/enrollments', states: ['loading', 'empty'] },

@@ -91,6 +91,19 @@ export const shots: Shot[] = [
     },
   },
   {
+    name: 'download-starting',
+    isBusy: true,
+    login: 'student',
+    link: materialsLink,
+    async prepare(page, t): Promise<void> {
+      await page.evaluate(() => {
+        XMLHttpRequest.prototype.send = (): void => undefined;
+      });
+      await pressButton(page, /^Contoh diagram ER/);
+      await page.getByRole('heading', { name: t('files.downloading') }).waitFor();
+    },
+  },
+  {
     name: 'image-viewer',
     login: 'student',
     link: materialsLink,

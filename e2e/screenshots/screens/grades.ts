@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import type { Transcript } from '@sivitas/contract';
 import type { TFunction } from 'i18next';
 import { pressButton } from '../../support/app';
 import { findItemId, type Shot } from '../shot';
@@ -17,6 +18,25 @@ function pressPublish(page: Page, t: TFunction): Promise<void> {
   return pressButton(page, t('grades.publish.action'));
 }
 
+/** The sample campus has three terms, so this repeats their grades over four years. */
+async function openLongTranscript(page: Page, t: TFunction): Promise<void> {
+  await page.route('**/me/transcript', async route => {
+    const transcript: Transcript = await (await route.fetch()).json();
+    const terms = [3.12, 3.4, 2.86, 3.25, 3.58, 3.5, 4, 3.74].map((ips, index) => {
+      const year = 2023 + Math.floor(index / 2);
+      return {
+        ...transcript.terms[index % transcript.terms.length],
+        termId: crypto.randomUUID(),
+        termName: `${year}/${year + 1} ${index % 2 === 0 ? 'Ganjil' : 'Genap'}`,
+        ips,
+      };
+    });
+    await route.fulfill({ json: { ...transcript, terms } });
+  });
+  await pressButton(page, t('courses.transcript'));
+  await page.getByText(t('grades.transcript.chartTitle')).waitFor();
+}
+
 const editorLink = createLink('Struktur Data', '/grades/edit');
 
 export const shots: Shot[] = [
@@ -24,6 +44,7 @@ export const shots: Shot[] = [
   { name: 'student-unpublished', login: 'student', link: createLink('Struktur Data') },
   { name: 'student-editor-denied', login: 'student', link: editorLink },
   { name: 'transcript', login: 'student', link: 'transcript', states: ['loading', 'error'] },
+  { name: 'transcript-long', login: 'student', link: 'courses', prepare: openLongTranscript },
   { name: 'transcript-empty', login: 'newStudent', link: 'transcript' },
   { name: 'lecturer', login: 'lecturer', link: createLink('Struktur Data') },
   { name: 'lecturer-published', login: 'lecturer', link: createLink('Basis Data') },
