@@ -74,6 +74,16 @@ export const shots: Shot[] = [
   },
   { name: 'editor-unsaved', login: 'lecturer', link: editorLink, prepare: typeScores },
   {
+    name: 'editor-search',
+    login: 'lecturer',
+    link: editorLink,
+    async prepare(page, t): Promise<void> {
+      await pressButton(page, t('grades.editor.openSearch'));
+      await page.getByRole('searchbox').fill('kusuma');
+      await page.getByText('Ayu Lestari').waitFor({ state: 'hidden' });
+    },
+  },
+  {
     name: 'editor-copy',
     login: 'lecturer',
     link: createLink('Basis Data', '/grades/edit'),

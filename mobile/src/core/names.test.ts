@@ -1,4 +1,4 @@
-import { getGivenName, getInitials, matchesMemberSearch } from './names';
+import { abbreviateTermName, getGivenName, getInitials, matchesMemberSearch } from './names';
 
 const names = [
   ['Sutarno', 'S', 'Sutarno'],
@@ -20,4 +20,11 @@ it('matchesMemberSearch ignores case, accents, punctuation and word order', () =
   expect(
     matchesMemberSearch({ fullName: "Renée Nur'aini", memberNumber: '00123' }, 'NURAINI renee'),
   ).toBe(true);
+});
+
+it.each([
+  ['2026/2027 Genap', '26/27 Genap'],
+  ['Semester Pendek 2027', 'Pendek 2027'],
+])('abbreviates the term %s as %s', (termName, expected) => {
+  expect(abbreviateTermName(termName)).toBe(expected);
 });

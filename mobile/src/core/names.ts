@@ -44,3 +44,8 @@ export function matchesMemberSearch(
 export function getSectionTitle(section: { courseTitle: string; name: string }): string {
   return `${section.courseTitle} ${section.name}`;
 }
+
+/** `2026/2027 Genap` gives `26/27 Genap`, and `Semester Genap` gives `Genap`. */
+export function abbreviateTermName(termName: string): string {
+  return termName.replace(/^semester\s+/i, '').replace(/\d\d(\d\d)\/\d\d(\d\d)/, '$1/$2');
+}

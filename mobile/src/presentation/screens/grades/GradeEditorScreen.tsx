@@ -8,23 +8,20 @@ import type { ScreenProps } from '@core/routes';
 import { getEditedScore } from '@core/scoreDrafts';
 import { useSavedDraftCleanup } from '@hooks/grades/useScoreDrafts';
 import { useAppSelector } from '@hooks/useAppStore';
-import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
 import {
   Column,
-  FilterChips,
   Notice,
   ProgressBar,
   QueryList,
   Row,
   Screen,
   ScreenHeader,
-  SearchField,
   Text,
 } from '@presentation/components';
 import { selectDrafts } from '@store/selectors';
 import { GradebookLoader, type GradebookScreenProps } from './GradebookLoader';
 import { ScoreEditorFooter } from './ScoreEditorFooter';
-import { ScoreEditorMenu } from './ScoreEditorMenu';
+import { ScoreEditorHeader } from './ScoreEditorHeader';
 import { ScoreRow } from './ScoreRow';
 import { useEmptyGradebookState } from './useEmptyGradebookState';
 import { useScoreFocus } from './useScoreFocus';
@@ -77,30 +74,21 @@ function GradeEditor({
   const list = useRef<FlashListRef<GradebookStudent>>(null);
   const focus = useScoreFocus(matchingStudents, list);
   const emptyState = useEmptyGradebookState(gradebook);
-  // Above a small phone's keyboard, the chips would take the height of a whole row.
-  const isKeyboardShown = useIsKeyboardShown();
   useSavedDraftCleanup(gradebook);
 
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={
-            canScore
-              ? t('grades.editor.componentTitle', { component: component.name })
-              : t('grades.editor.title')
-          }
-          subtitle={getGradebookTitle(gradebook)}
-          actions={canScore && <ScoreEditorMenu gradebook={gradebook} component={component} />}
-        >
-          {canScore && !isKeyboardShown && (
-            <FilterChips
-              choices={components.map(({ id, name }) => ({ value: id, label: name }))}
-              value={component.id}
-              onChange={onSelectComponent}
-            />
-          )}
-        </ScreenHeader>
+        canScore ? (
+          <ScoreEditorHeader
+            gradebook={gradebook}
+            component={component}
+            onSelectComponent={onSelectComponent}
+            onSearch={setSearchText}
+          />
+        ) : (
+          <ScreenHeader title={t('grades.editor.title')} subtitle={getGradebookTitle(gradebook)} />
+        )
       }
       footer={canScore && <ScoreEditorFooter gradebook={gradebook} focus={focus} />}
     >
@@ -122,10 +110,10 @@ function GradeEditor({
         searchText={searchText}
         empty={emptyState}
         header={
-          canScore && (
+          canScore &&
+          searchText === '' && (
             <>
               {gradesPublished && <Notice message={t('grades.editor.publishedNotice')} />}
-              <SearchField placeholder={t('grades.editor.search')} onSearch={setSearchText} />
               <ComponentTotals students={students} component={component} />
             </>
           )

@@ -2,6 +2,7 @@ import type { TranscriptTerm } from '@sivitas/contract';
 import { useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
+import { abbreviateTermName } from '@core/names';
 import { useFormatter } from '@hooks/useFormatter';
 import { Column, Row, Text } from '@presentation/components';
 import { spacing, useTheme } from '@presentation/theme';
@@ -9,7 +10,7 @@ import { spacing, useTheme } from '@presentation/theme';
 const MAX_IPS = 4;
 const PLOT_HEIGHT = 104;
 const VALUE_LABEL_HEIGHT = 30;
-const MIN_COLUMN_WIDTH = 88;
+const MIN_COLUMN_WIDTH = 40;
 
 /** The axis ends half a point under the lowest IPS, so that small differences stay visible. */
 function calculatePoints(terms: TranscriptTerm[]): (TranscriptTerm & { x: string; y: number })[] {
@@ -83,14 +84,20 @@ export function IpsChart({ terms }: { terms: TranscriptTerm[] }): ReactNode {
           </Svg>
         </View>
         {points.map(({ termId, termName, ips, y }) => (
-          <Column key={termId} accessible fill paddingX="xs">
+          <Column key={termId} accessible fill>
             <View style={[styles.plot, { paddingTop: y - VALUE_LABEL_HEIGHT }]}>
               <Text variant="labelStrong" align="center" maxFontSizeMultiplier={1.3}>
                 {formatFixedDecimal(ips ?? 0)}
               </Text>
             </View>
-            <Text variant="caption" align="center" numberOfLines={2} maxFontSizeMultiplier={1}>
-              {termName}
+            <Text
+              variant="tab"
+              color={colors.textSecondary}
+              align="center"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1}
+            >
+              {abbreviateTermName(termName)}
             </Text>
           </Column>
         ))}

@@ -13,7 +13,6 @@ import {
   QueryContent,
   Row,
   RowCard,
-  StateView,
   Text,
   TitledBlock,
 } from '@presentation/components';
@@ -85,24 +84,32 @@ function UnpublishedGrades({
   hue: Hue;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   return (
     <>
-      <StateView
-        hue={hue}
-        icon="timer-sand"
-        title={t('grades.student.unpublishedTitle')}
-        message={t('grades.student.unpublishedMessage')}
-      />
+      <Card>
+        <Row gap="lg">
+          <IconTile icon="timer-sand" hue={hue} size={56} />
+          <Column fill gap="xxs">
+            <Text role="heading" variant="bodyStrong">
+              {t('grades.student.unpublishedTitle')}
+            </Text>
+            <Text variant="secondary">{t('grades.student.unpublishedMessage')}</Text>
+          </Column>
+        </Row>
+      </Card>
       {components.length > 0 && (
-        <Card gap="sm">
-          <Text variant="bodyStrong">{t('grades.student.weights')}</Text>
-          <Row wrap gap="sm">
-            {components.map(({ id, name, weightPct }) => (
-              <Badge key={id} hue={hue} label={`${name} ${formatNumber(weightPct)}%`} />
+        <TitledBlock title={t('grades.student.weights')}>
+          <RowCard>
+            {components.map(component => (
+              <ComponentProgress
+                key={component.id}
+                component={component}
+                fraction={component.weightPct / 100}
+                hue={hue}
+              />
             ))}
-          </Row>
-        </Card>
+          </RowCard>
+        </TitledBlock>
       )}
     </>
   );

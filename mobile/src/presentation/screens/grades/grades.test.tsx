@@ -134,6 +134,18 @@ describe('the grade editor', () => {
     expect(await listSavedScores(fixture)).toEqual([85.5, 95]);
   });
 
+  it('lists only the students who match a search', async () => {
+    const fixture = await arrangeSection();
+    await insertClassmate(fixture, 'Sutarno');
+    await openEditor(fixture);
+    await pressButton('Find a student');
+
+    await fillField('Name or member number', 'sutarno');
+
+    await waitFor(() => expect(screen.queryByText('Ayu Lestari')).not.toBeOnTheScreen());
+    expect(screen.getByText('Sutarno')).toBeOnTheScreen();
+  });
+
   it('clears a score whose text is deleted', async () => {
     const fixture = await arrangeSection({ scores: [80, 90] });
     await openEditor(fixture);

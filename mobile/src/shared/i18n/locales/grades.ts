@@ -28,7 +28,7 @@ const en = {
     saved: 'Components saved',
     complete: 'The weights add up to 100%.',
     remaining: '{{difference, number}}% is left to assign.',
-    excess: 'That is {{difference, number}}% too much.',
+    excess: 'Lower the weights by {{difference, number}}% in total.',
     suggestionNotice: 'This is a common set. Change it to match your syllabus.',
     publishedNotice:
       'These grades are published. A new weight changes every final score, and the total must stay at 100%.',
@@ -42,7 +42,8 @@ const en = {
   },
   editor: {
     title: 'Enter scores',
-    componentTitle: '{{component}} scores',
+    openSearch: 'Find a student',
+    closeSearch: 'Close search',
     search: 'Name or member number',
     scoreLabel: '{{component}} score of {{name}}',
     finalGrade: 'Final {{finalScore, number}} ({{letter}})',
@@ -65,7 +66,7 @@ const en = {
     action: 'Copy from an assignment',
     description: 'Fill {{component}} with an assignment’s scores',
     title: 'Copy scores into {{component}}',
-    subtitle: 'Students with no assignment score keep what they have.',
+    subtitle: 'Students with no assignment score are left as they are.',
     done_one: '{{count}} score copied. Check it, then save.',
     done_other: '{{count}} scores copied. Check them, then save.',
     noScores: 'No scores yet',
@@ -164,7 +165,8 @@ const id: typeof en = {
   },
   editor: {
     title: 'Isi nilai',
-    componentTitle: 'Nilai {{component}}',
+    openSearch: 'Cari mahasiswa',
+    closeSearch: 'Tutup pencarian',
     search: 'Nama atau NIM',
     scoreLabel: 'Nilai {{component}} untuk {{name}}',
     finalGrade: 'Akhir {{finalScore, number}} ({{letter}})',
