@@ -18,6 +18,12 @@ export const shots: Shot[] = [
     },
   },
   {
+    name: 'form',
+    login: 'admin',
+    link: 'admin/terms',
+    prepare: page => pressButton(page, /^2026\/2027 Genap/),
+  },
+  {
     name: 'form-errors',
     login: 'admin',
     link: 'admin/terms/form',

@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
 import { useActivateTermMutation, useTermsQuery } from '@hooks/terms/termQueries';
-import { useFormatter } from '@hooks/useFormatter';
 import {
-  Badge,
-  IconTile,
-  ListRow,
   OnlineButton,
   QueryList,
   Screen,
@@ -15,22 +11,7 @@ import {
   useConfirmation,
   useMenu,
 } from '@presentation/components';
-
-function TermRow({ term, onPress }: { term: Term; onPress(): void }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDate } = useFormatter();
-  return (
-    <ListRow
-      leading={<IconTile icon="calendar-range-outline" hue={term.isActive ? 'amber' : 'gray'} />}
-      title={term.name}
-      subtitle={`${formatDate(term.startDate, 'medium')} – ${formatDate(term.endDate, 'medium')}`}
-      trailing={
-        term.isActive ? <Badge hue="green" icon="check" label={t('terms.active')} /> : undefined
-      }
-      onPress={onPress}
-    />
-  );
-}
+import { TermRow } from './TermRow';
 
 export function TermsScreen({ navigation }: ScreenProps<'Terms'>): ReactNode {
   const { t } = useTranslation();

@@ -1,6 +1,11 @@
 const en = {
   title: 'Terms',
   active: 'Active',
+  phases: {
+    upcoming: 'Not started',
+    running: 'Week {{weekNumber}} of {{weekCount}}',
+    ended: 'Ended',
+  },
   emptyTitle: 'No terms yet',
   emptyMessage: 'A term holds the sections and enrollments of one semester.',
   create: 'Create term',
@@ -22,6 +27,11 @@ const en = {
 const id: typeof en = {
   title: 'Semester',
   active: 'Aktif',
+  phases: {
+    upcoming: 'Belum dimulai',
+    running: 'Minggu ke-{{weekNumber}} dari {{weekCount}}',
+    ended: 'Sudah berakhir',
+  },
   emptyTitle: 'Belum ada semester',
   emptyMessage: 'Semester memuat kelas dan pesertanya selama satu periode kuliah.',
   create: 'Buat semester',
@@ -30,8 +40,8 @@ const id: typeof en = {
   created: 'Semester dibuat',
   name: 'Nama',
   nameHint: 'Misalnya, 2026/2027 Genap.',
-  startDate: 'Hari pertama',
-  endDate: 'Hari terakhir',
+  startDate: 'Tanggal mulai',
+  endDate: 'Tanggal selesai',
   datesNotice: 'Kelas hanya muncul di jadwal kuliah di antara kedua tanggal ini.',
   activate: 'Jadikan aktif',
   activateTitle: 'Jadikan {{name}} semester aktif?',
