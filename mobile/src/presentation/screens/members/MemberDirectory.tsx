@@ -2,6 +2,7 @@ import { roleSchema, type MemberListQuery, type Role } from '@sivitas/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMembersQuery } from '@hooks/members/memberQueries';
+import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
 import { Column, FilterChips, QueryList, SearchField } from '@presentation/components';
 import { spacing } from '@presentation/theme';
 import { DirectoryRow } from './DirectoryRow';
@@ -13,6 +14,8 @@ export function MemberDirectory({ status }: Pick<MemberListQuery, 'status'>): Re
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [roleFilter, setRoleFilter] = useState<Role | 'all'>('all');
+  // Unused chips would take the height of a match above a small phone's keyboard.
+  const showsRoleFilters = !useIsKeyboardShown() || roleFilter !== 'all';
   const membersQuery = useMembersQuery({
     status,
     query: searchText || undefined,
@@ -23,11 +26,16 @@ export function MemberDirectory({ status }: Pick<MemberListQuery, 'status'>): Re
     <>
       <Column gap="md" paddingX="lg" paddingY="xs" style={{ marginBottom: spacing.xs }}>
         <SearchField placeholder={t('common.search.memberPlaceholder')} onSearch={setSearchText} />
-        <FilterChips
-          choices={ROLE_FILTERS.map(value => ({ value, label: t(`members.roleFilters.${value}`) }))}
-          value={roleFilter}
-          onChange={setRoleFilter}
-        />
+        {showsRoleFilters && (
+          <FilterChips
+            choices={ROLE_FILTERS.map(value => ({
+              value,
+              label: t(`members.roleFilters.${value}`),
+            }))}
+            value={roleFilter}
+            onChange={setRoleFilter}
+          />
+        )}
       </Column>
       <QueryList
         // A new filter starts at the top of its list.
@@ -35,7 +43,7 @@ export function MemberDirectory({ status }: Pick<MemberListQuery, 'status'>): Re
         query={membersQuery}
         items={membersQuery.data}
         getKey={member => member.id}
-        renderItem={member => <DirectoryRow member={member} />}
+        renderItem={member => <DirectoryRow member={member} showsRole={roleFilter === 'all'} />}
         searchText={searchText}
         empty={{
           icon: 'account-search-outline',

@@ -44,6 +44,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
   return (
     <FormScreen
       title={t(member ? 'members.editTitle' : 'members.newTitle')}
+      subtitle={member?.fullName}
       submitLabel={member ? undefined : t('members.create')}
       successMessage={member ? undefined : t('members.created')}
       form={form}
@@ -52,6 +53,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
       <FormTextField
         control={control}
         name="fullName"
+        icon="account-outline"
         label={t('members.fields.fullName')}
         hint={t('members.hints.fullName')}
         autoCapitalize="words"
@@ -61,6 +63,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
       <FormTextField
         control={control}
         name="memberNumber"
+        icon="card-account-details-outline"
         label={t('members.fields.memberNumber')}
         autoCapitalize="characters"
         autoCorrect={false}
@@ -69,6 +72,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
       <FormTextField
         control={control}
         name="email"
+        icon="email-outline"
         label={t('members.fields.email')}
         keyboardType="email-address"
         autoCapitalize="none"
@@ -81,6 +85,7 @@ function MemberForm({ member }: { member?: VisibleMember }): ReactNode {
       <FormTextField
         control={control}
         name="unit"
+        icon="school-outline"
         label={t('common.form.optional', { label: t('members.fields.unit') })}
         hint={t('members.hints.unit')}
         autoCapitalize="words"

@@ -81,7 +81,7 @@ const id: typeof en = {
   sameUnit: 'Di unit yang sama',
   noBio: '{{name}} belum menulis bio.',
   contact: 'Kontak',
-  contactVisibility: 'Hanya anggota ini dan admin yang dapat melihat kontak ini.',
+  contactVisibility: 'Kontak hanya terlihat oleh pemiliknya dan admin.',
   noContactAppTitle: 'Tidak ada aplikasi untuk membukanya',
   noContactAppMessage: 'Siapkan aplikasi email atau telepon di perangkat ini, lalu coba lagi.',
   newTitle: 'Anggota baru',
@@ -124,7 +124,7 @@ const id: typeof en = {
     description: 'Tutup akses, datanya tetap tersimpan',
     title: 'Nonaktifkan anggota ini?',
     message:
-      '{{name}} langsung kehilangan akses, dan kursinya di kegiatan mendatang dilepas. Kiriman dan nilainya tetap tersimpan.',
+      '{{name}} langsung kehilangan akses, dan pendaftarannya di kegiatan mendatang dibatalkan. Kiriman dan nilainya tetap tersimpan.',
     success: 'Anggota dinonaktifkan',
   },
   reactivate: {
