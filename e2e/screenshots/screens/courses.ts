@@ -30,6 +30,7 @@ async function openDeleteSheet(page: Page, t: TFunction): Promise<void> {
 export const shots: Shot[] = [
   { name: 'list', login: 'student', link: 'courses', states: ['loading', 'empty', 'error'] },
   { name: 'list-lecturer', login: 'lecturer', link: 'courses' },
+  { name: 'list-admin', login: 'admin', link: 'courses' },
   { name: 'list-new-student', login: 'newStudent', link: 'courses' },
   {
     name: 'overview',
@@ -132,6 +133,11 @@ export const shots: Shot[] = [
     login: 'admin',
     link: linkToSection(ALL_SECTIONS_PATH, 'Basis Data', buildRosterLink),
     states: ['empty', 'denied'],
+  },
+  {
+    name: 'roster-lecturer',
+    login: 'lecturer',
+    link: linkToSection('/sections', 'Basis Data', buildRosterLink),
   },
   {
     name: 'roster-full',

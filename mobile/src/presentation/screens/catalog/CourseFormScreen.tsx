@@ -36,6 +36,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
       <FormTextField
         control={control}
         name="title"
+        icon="book-open-page-variant-outline"
         label={t('catalog.course.title')}
         autoCapitalize="words"
         {...getNextFieldProps(form, 'code')}
@@ -63,6 +64,7 @@ function CourseForm({ course }: { course?: Course }): ReactNode {
       <FormTextField
         control={control}
         name="unit"
+        icon="school-outline"
         label={t('common.form.optional', { label: t('catalog.course.unit') })}
         hint={t('catalog.course.unitHint')}
         autoCapitalize="words"

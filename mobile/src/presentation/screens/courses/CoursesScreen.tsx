@@ -43,6 +43,14 @@ export function CoursesScreen(): ReactNode {
   const dueCounts = useDueCountsQuery().data;
   const hasNoTerm = termsQuery.data !== undefined && !term;
   const previousTerm = term && termsQuery.data?.find(({ startDate }) => startDate < term.startDate);
+  const pastTermsAction = previousTerm && {
+    label: t('courses.seePastTerms'),
+    onPress: (): void => selectTerm(previousTerm.id),
+  };
+  const catalogAction = {
+    label: t('enrollments.openCatalog'),
+    onPress: (): void => navigation.navigate('CourseCatalog'),
+  };
 
   return (
     <Screen
@@ -94,10 +102,7 @@ export function CoursesScreen(): ReactNode {
           icon: 'book-open-page-variant-outline',
           title: t('courses.emptyTitle'),
           message: t(isStudent ? 'courses.emptyForStudent' : 'courses.emptyForLecturer'),
-          action: previousTerm && {
-            label: t('courses.seePastTerms'),
-            onPress: () => selectTerm(previousTerm.id),
-          },
+          action: member.role === 'admin' ? catalogAction : pastTermsAction,
         }}
       />
     </Screen>
