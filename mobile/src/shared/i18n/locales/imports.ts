@@ -133,7 +133,7 @@ const id: typeof en = {
   fileLimits:
     'XLSX atau CSV, maksimal 20 MB dan 200.000 baris. Pratinjau tampil sebelum data disimpan.',
   chooseFile: 'Pilih berkas',
-  chooseCorrectedFile: 'Pilih berkas perbaikan',
+  chooseCorrectedFile: 'Pilih berkas yang diperbaiki',
   reviewTitle: {
     members: 'Impor anggota',
     courses: 'Impor mata kuliah',
@@ -209,7 +209,7 @@ const id: typeof en = {
     required: 'Sel ini wajib diisi.',
     invalid: '“{{value}}” tidak valid untuk kolom ini.',
     invalid_email: '“{{value}}” bukan alamat email.',
-    too_long: 'Gunakan paling banyak {{limit}} karakter.',
+    too_long: 'Isi maksimal {{limit}} karakter.',
     too_small: '{{value}} terlalu kecil. Isi minimal {{limit}}.',
     too_large: '{{value}} terlalu besar. Isi maksimal {{limit}}.',
     not_a_number: '“{{value}}” bukan angka.',
@@ -237,10 +237,10 @@ const id: typeof en = {
       'Sel di baris ini lebih banyak daripada judul kolom. Apit dengan tanda kutip teks yang memuat tanda pemisah, misalnya nama bergelar.',
     damaged_number:
       'Excel merusak nomor ini menjadi {{value}}, sehingga digit terakhirnya hilang. Ubah format kolom menjadi Teks, lalu ketik ulang nomornya.',
-    invalid_role: '“{{value}}” bukan peran. Gunakan Mahasiswa, Dosen, atau Admin.',
+    invalid_role: 'Peran “{{value}}” tidak dikenali. Gunakan Mahasiswa, Dosen, atau Admin.',
     invalid_boolean: '“{{value}}” tidak dikenali. Gunakan Ya atau Tidak.',
     invalid_weekday: '“{{value}}” bukan nama hari. Tulis satu hari per baris, misalnya Senin.',
-    invalid_time: '“{{value}}” bukan jam. Tulis seperti 07.30 atau 7:30.',
+    invalid_time: 'Format jam “{{value}}” tidak dikenali. Tulis seperti 07.30 atau 7:30.',
     repeated_value: '{{value}} sama dengan baris {{otherRow}}. Perbaiki atau hapus data gandanya.',
     conflicting_value: '{{value}} berbeda dari baris {{otherRow}} untuk kelas yang sama.',
     email_taken: '{{value}} sudah dipakai {{name}}.',
