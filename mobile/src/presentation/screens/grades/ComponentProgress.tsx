@@ -9,8 +9,8 @@ interface ComponentProgressProps {
   /** From 0 to 1. */
   fraction: number;
   hue: Hue;
-  /** The figure that the bar shows, unless that is the weight. */
-  children?: ReactNode;
+  /** The figure that the bar shows. */
+  children: ReactNode;
 }
 
 export function ComponentProgress({

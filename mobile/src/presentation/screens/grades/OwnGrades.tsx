@@ -84,6 +84,7 @@ function UnpublishedGrades({
   hue: Hue;
 }): ReactNode {
   const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
   return (
     <>
       <Card>
@@ -100,12 +101,11 @@ function UnpublishedGrades({
       {components.length > 0 && (
         <TitledBlock title={t('grades.student.weights')}>
           <RowCard>
-            {components.map(component => (
-              <ComponentProgress
-                key={component.id}
-                component={component}
-                fraction={component.weightPct / 100}
-                hue={hue}
+            {components.map(({ id, name, weightPct }) => (
+              <ListRow
+                key={id}
+                title={name}
+                trailing={<Badge hue={hue} label={`${formatNumber(weightPct)}%`} />}
               />
             ))}
           </RowCard>
