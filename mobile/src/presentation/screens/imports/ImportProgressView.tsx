@@ -3,8 +3,48 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useFormatter } from '@hooks/useFormatter';
-import { Hero, Notice, ProgressBar, Row, Text } from '@presentation/components';
+import {
+  Hero,
+  IconTile,
+  ListRow,
+  Notice,
+  ProgressBar,
+  Row,
+  RowCard,
+  Text,
+} from '@presentation/components';
 import { brandColors, radius } from '@presentation/theme';
+
+const STEPS = ['uploading', 'checking', 'reviewing', 'saving'] as const;
+
+const tileByStatus = {
+  done: { icon: 'check', hue: 'green' },
+  running: { icon: 'progress-clock', hue: 'indigo' },
+  waiting: { icon: 'circle-outline', hue: 'gray' },
+} as const;
+
+function Steps({ currentStep }: { currentStep: (typeof STEPS)[number] }): ReactNode {
+  const { t } = useTranslation();
+  const currentIndex = STEPS.indexOf(currentStep);
+
+  function getStatus(index: number): keyof typeof tileByStatus {
+    if (index === currentIndex) return 'running';
+    return index < currentIndex ? 'done' : 'waiting';
+  }
+
+  return (
+    <RowCard>
+      {STEPS.map((step, index) => (
+        <ListRow
+          key={step}
+          leading={<IconTile {...tileByStatus[getStatus(index)]} />}
+          title={t(`imports.steps.${step}`)}
+          subtitle={t(`imports.stepStatuses.${getStatus(index)}`)}
+        />
+      ))}
+    </RowCard>
+  );
+}
 
 interface ImportProgressViewProps {
   progress: ImportProgress;
@@ -33,6 +73,7 @@ export function ImportProgressView({ progress, isDryRun }: ImportProgressViewPro
           {totalRowCount === 0 ? t('imports.progress.reading') : t('imports.progress.rows', counts)}
         </Text>
       </Hero>
+      <Steps currentStep={phase} />
       <Notice tone="neutral" message={t(`imports.progress.${phase}Hint`)} />
     </>
   );

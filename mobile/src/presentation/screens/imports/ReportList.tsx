@@ -15,7 +15,6 @@ import {
   Text,
   type QueryState,
 } from '@presentation/components';
-import { joinDetails } from '@shared/formatter';
 import { ChangeRow, IssueRow } from './ReportRows';
 
 const tileByOutcome = {
@@ -79,6 +78,8 @@ export function ReportList({ query, report, totals, notice }: ReportListProps): 
   const group = groups.find(({ name }) => name === selectedName) ?? groups[0];
   const entries: (ImportIssue | ImportChange)[] = group ? report[group.name] : [];
   const totalCount = group?.totalCount ?? 0;
+  const describeGroup = (reportGroup: ReportGroup): string =>
+    `${t(`imports.groups.${reportGroup.name}`)} (${formatNumber(reportGroup.totalCount)})`;
 
   return (
     <QueryList
@@ -102,14 +103,16 @@ export function ReportList({ query, report, totals, notice }: ReportListProps): 
             />
           )}
           {notice}
-          {group && (
+          {group && groups.length === 1 && (
+            <Text role="heading" variant="heading">
+              {describeGroup(group)}
+            </Text>
+          )}
+          {group && groups.length > 1 && (
             <FilterChips
               choices={groups.map(choice => ({
                 value: choice.name,
-                label: joinDetails(
-                  t(`imports.groups.${choice.name}`),
-                  formatNumber(choice.totalCount),
-                ),
+                label: describeGroup(choice),
               }))}
               value={group.name}
               onChange={setSelectedName}

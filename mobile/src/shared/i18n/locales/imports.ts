@@ -48,6 +48,13 @@ const en = {
     reading: 'Reading the file…',
     rows: '{{processed}} of {{total}} rows',
   },
+  steps: {
+    uploading: 'Upload the file',
+    checking: 'Check each row',
+    reviewing: 'Review the changes',
+    saving: 'Save the changes',
+  },
+  stepStatuses: { done: 'Finished', running: 'In progress', waiting: 'Not started' },
   failedTitle: 'The import stopped',
   failedMessage: 'The server could not finish, and nothing was saved.',
   outcomes: {
@@ -150,6 +157,13 @@ const id: typeof en = {
     reading: 'Membaca berkas…',
     rows: '{{processed}} dari {{total}} baris',
   },
+  steps: {
+    uploading: 'Unggah berkas',
+    checking: 'Periksa setiap baris',
+    reviewing: 'Tinjau perubahan',
+    saving: 'Simpan perubahan',
+  },
+  stepStatuses: { done: 'Selesai', running: 'Sedang berjalan', waiting: 'Belum dimulai' },
   failedTitle: 'Impor terhenti',
   failedMessage: 'Server tidak dapat menyelesaikannya, dan tidak ada data yang disimpan.',
   outcomes: {
@@ -191,8 +205,8 @@ const id: typeof en = {
       'Nilai yang Anda ketik di ponsel ini belum disimpan, sehingga tidak ikut dalam berkas.',
     reviewTitle: 'Impor nilai',
     save: 'Simpan nilai',
-    changedStudents: 'Mahasiswa, nilai berubah',
-    unchangedStudents: 'Mahasiswa, nilai tetap',
+    changedStudents: 'Mahasiswa diperbarui',
+    unchangedStudents: 'Tanpa perubahan',
   },
   gradeExport: {
     gradeCount_one: 'nilai diterbitkan',
