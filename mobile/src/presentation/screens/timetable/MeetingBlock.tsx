@@ -61,7 +61,8 @@ export function MeetingBlock({
   const { fontScale } = useWindowDimensions();
   const formatter = useFormatter();
   const navigation = useAppNavigation();
-  const { section, room, laneIndex, laneCount } = entry;
+  const { section, laneIndex, laneCount } = entry;
+  const room = abbreviateRoom(entry.room);
   const { container, solid, text } = useTheme().hues[useCourseHue(section.courseId)];
   const top = getTimeOffset(entry.start, startHour);
   const height = Math.max(sizes.touchTarget, getTimeOffset(entry.end, startHour) - top);
@@ -94,7 +95,7 @@ export function MeetingBlock({
           maxHeight={titleLineCount * lineHeight}
         />
         <WrappedWords
-          text={abbreviateRoom(room)}
+          text={room}
           color={text}
           fontFamily={fonts.medium}
           maxHeight={Math.min(MAX_ROOM_LINE_COUNT, lineCount - 1) * lineHeight}
