@@ -63,9 +63,9 @@ export const shots: Shot[] = [
     login: 'organizer',
     link: 'timetable',
     async prepare(page): Promise<void> {
-      for (const block of await page.getByRole('button', { name: /Fotografi/ }).all()) {
-        await block.evaluate(element => element.scrollIntoView({ block: 'nearest' }));
-      }
+      const blocks = page.getByRole('button', { name: /Fotografi/ });
+      await blocks.last().scrollIntoViewIfNeeded();
+      await blocks.first().scrollIntoViewIfNeeded();
     },
   },
   { name: 'catalog', login: 'admin', link: 'admin/courses', states: ['loading', 'empty', 'error'] },
@@ -122,9 +122,26 @@ export const shots: Shot[] = [
     link: linkToSection(ALL_SECTIONS_PATH, 'Basis Data'),
     async prepare(page, t): Promise<void> {
       await openDeleteSheet(page, t);
-      // The server refuses this first request, because the section holds content.
+      // The shot answers the request itself, because the server could delete shared data.
+      const details = { submissionCount: 42, markCount: 390, postCount: 17 };
+      const json = { code: 'confirmation_required', message: '', details, requestId: '' };
+      await page.route('**/sections/*', route =>
+        route.request().method() === 'DELETE'
+          ? route.fulfill({ status: 409, json })
+          : route.fallback(),
+      );
       await pressButton(page, t('catalog.section.delete'));
       await page.getByText(t('catalog.section.deleteContentMessage')).waitFor();
+    },
+  },
+  {
+    name: 'section-delete-graded',
+    login: 'admin',
+    link: linkToSection(ALL_SECTIONS_PATH, 'Basis Data'),
+    async prepare(page, t): Promise<void> {
+      await openDeleteSheet(page, t);
+      await pressButton(page, t('catalog.section.delete'));
+      await page.getByText(t('catalog.section.hasGradesTitle')).waitFor();
     },
   },
   { name: 'enrollments', login: 'admin', link: 'admin/enrollments', states: ['loading', 'empty'] },

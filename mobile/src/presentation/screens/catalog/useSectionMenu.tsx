@@ -54,9 +54,20 @@ function useSectionDeletion(onDeleted?: () => void): (section: Section) => void 
       showSuccess(t('catalog.section.deleted'));
       onDeleted?.();
     } catch (error) {
-      if (!(error instanceof ApiError) || error.code !== 'confirmation_required') throw error;
+      if (!(error instanceof ApiError)) throw error;
+      if (error.code === 'section_has_grades') return explainRefusal();
+      if (error.code !== 'confirmation_required') throw error;
       confirmDeletion(section, sectionContentCountsSchema.parse(error.details));
     }
+  }
+
+  function explainRefusal(): void {
+    showConfirmation({
+      icon: 'delete-off-outline',
+      tone: 'warning',
+      title: t('catalog.section.hasGradesTitle'),
+      message: t('errors.codes.section_has_grades'),
+    });
   }
 
   function confirmDeletion(section: Section, counts?: SectionContentCounts): void {

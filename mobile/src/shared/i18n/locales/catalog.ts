@@ -48,6 +48,7 @@ const en = {
     deleteContentMessage:
       'This section holds records of its students. These will be lost for good:',
     deleted: 'Section deleted',
+    hasGradesTitle: 'This section has grades',
     submissionCount_one: '{{count, number}} submission',
     submissionCount_other: '{{count, number}} submissions',
     markCount_one: '{{count, number}} attendance mark',
@@ -117,6 +118,7 @@ const id: typeof en = {
     deleteContentMessage:
       'Kelas ini menyimpan data pesertanya. Data berikut akan hilang selamanya:',
     deleted: 'Kelas dihapus',
+    hasGradesTitle: 'Kelas ini sudah memiliki nilai',
     submissionCount_one: '{{count, number}} tugas terkumpul',
     submissionCount_other: '{{count, number}} tugas terkumpul',
     markCount_one: '{{count, number}} catatan presensi',
