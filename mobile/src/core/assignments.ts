@@ -45,11 +45,15 @@ export function isAssignmentPending({ progress, mySubmission }: Assignment): boo
   return progress ? progress.unscoredCount > 0 : !mySubmission;
 }
 
-/** Orders upcoming assignments by the nearest due date, then past ones by the most recent. */
-export function sortAssignments(assignments: Assignment[], now: Date): Assignment[] {
-  const ascending = [...assignments].sort(
+export function sortByDueDate(assignments: Assignment[]): Assignment[] {
+  return [...assignments].sort(
     (first, second) => Date.parse(first.dueAt) - Date.parse(second.dueAt),
   );
+}
+
+/** Orders upcoming assignments by the nearest due date, then past ones by the most recent. */
+export function sortAssignments(assignments: Assignment[], now: Date): Assignment[] {
+  const ascending = sortByDueDate(assignments);
   return [
     ...ascending.filter(assignment => !isPastDue(assignment, now)),
     ...ascending.filter(assignment => isPastDue(assignment, now)).reverse(),

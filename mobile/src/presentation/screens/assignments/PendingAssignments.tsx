@@ -1,7 +1,7 @@
 import type { Assignment, SectionDetail } from '@sivitas/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isAssignmentPending, sortAssignments } from '@core/assignments';
+import { isAssignmentPending, sortAssignments, sortByDueDate } from '@core/assignments';
 import { useNow } from '@hooks/useNow';
 import { TitledBlock } from '@presentation/components';
 import { AssignmentCard } from './AssignmentCard';
@@ -24,17 +24,19 @@ export function PendingAssignments({
   const now = useNow();
   const pendingAssignments = assignments.filter(isAssignmentPending);
   if (pendingAssignments.length === 0) return null;
+  // A lecturer scores the oldest work first, and a student starts with the next due date.
+  const sortedAssignments = section.canManage
+    ? sortByDueDate(pendingAssignments)
+    : sortAssignments(pendingAssignments, now);
 
   return (
     <TitledBlock
       title={t(section.canManage ? 'assignments.toScore' : 'assignments.toSubmit')}
       action={{ label: t('common.actions.seeAll'), onPress: onSeeAll }}
     >
-      {sortAssignments(pendingAssignments, now)
-        .slice(0, PREVIEW_CARD_COUNT)
-        .map(assignment => (
-          <AssignmentCard key={assignment.id} section={section} assignment={assignment} now={now} />
-        ))}
+      {sortedAssignments.slice(0, PREVIEW_CARD_COUNT).map(assignment => (
+        <AssignmentCard key={assignment.id} section={section} assignment={assignment} now={now} />
+      ))}
     </TitledBlock>
   );
 }

@@ -93,6 +93,8 @@ export function OverviewTab({ section, onSelectTab }: OverviewTabProps): ReactNo
   const { t } = useTranslation();
   const sectionQuery = useSectionQuery(section.id);
   const assignmentsQuery = useAssignmentsQuery(section.id);
+  const { member } = useSession();
+  const isParticipant = member.role === 'student' || member.id === section.lecturerId;
   const refetch = (): Promise<unknown> =>
     Promise.all([sectionQuery.refetch(), assignmentsQuery.refetch()]);
 
@@ -104,7 +106,7 @@ export function OverviewTab({ section, onSelectTab }: OverviewTabProps): ReactNo
         <NextClassCard section={section} />
       )}
       <TabShortcuts courseId={section.courseId} onSelectTab={onSelectTab} />
-      {!section.isArchived && (
+      {isParticipant && !section.isArchived && (
         <PendingAssignments
           section={section}
           assignments={assignmentsQuery.data ?? []}
@@ -112,8 +114,8 @@ export function OverviewTab({ section, onSelectTab }: OverviewTabProps): ReactNo
         />
       )}
       <Schedule section={section} />
-      <About section={section} />
       {section.canManage && <RosterPreview section={section} />}
+      <About section={section} />
     </ScrollContent>
   );
 }
