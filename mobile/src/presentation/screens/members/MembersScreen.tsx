@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '@core/routes';
+import { useIsKeyboardShown } from '@hooks/useIsKeyboardShown';
 import {
   IconButton,
   OnlineButton,
@@ -15,6 +16,8 @@ const STATUS_FILTERS = ['all', 'active', 'inactive'] as const;
 export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode {
   const { t } = useTranslation();
   const [statusFilter, setStatusFilter] = useState<(typeof STATUS_FILTERS)[number]>('all');
+  // On a small phone, the footer would leave no room for matches above the keyboard.
+  const isKeyboardShown = useIsKeyboardShown();
   return (
     <Screen
       header={
@@ -39,11 +42,13 @@ export function MembersScreen({ navigation }: ScreenProps<'Members'>): ReactNode
         </ScreenHeader>
       }
       footer={
-        <OnlineButton
-          icon="plus"
-          label={t('members.newTitle')}
-          onPress={() => navigation.navigate('MemberForm', {})}
-        />
+        !isKeyboardShown && (
+          <OnlineButton
+            icon="plus"
+            label={t('members.newTitle')}
+            onPress={() => navigation.navigate('MemberForm', {})}
+          />
+        )
       }
     >
       <MemberDirectory status={statusFilter === 'all' ? undefined : statusFilter} />
