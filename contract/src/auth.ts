@@ -16,7 +16,7 @@ function normalizeDomain(input: string): string {
 
 export const domainSchema = createTextSchema(320).overwrite(normalizeDomain).check(z.hostname());
 
-export const institutionSchema = z.object({
+const institutionSchema = z.object({
   id: idSchema,
   name: z.string(),
   ssoDomain: z.string(),
