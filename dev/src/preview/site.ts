@@ -33,6 +33,8 @@ const APP_PAGE = `<!doctype html>
       html, body, #root { display: flex; flex: 1; min-width: 0; height: 100%; margin: 0; overflow: hidden; }
       * { scrollbar-width: none; text-rendering: geometricPrecision; }
       input, textarea { outline: none; }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its lists measure 0 and lose their scroll position. */
+      [aria-hidden='true'][style*='display: none'] { display: flex !important; visibility: hidden; }
     </style>
   </head>
   <body>
