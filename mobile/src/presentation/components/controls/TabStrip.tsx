@@ -33,7 +33,7 @@ export function TabStrip<Value extends string>({
       showsHorizontalScrollIndicator={false}
       style={styles.scroller}
     >
-      <Row role="tablist" gap="xl" paddingX="lg">
+      <Row role="tablist" gap="lg" paddingX="lg">
         {choices.map(choice => {
           const isSelected = choice.value === value;
           return (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { useScreenReaderAnnouncement } from '@hooks/useScreenReaderAnnouncement';
-import { useTheme } from '@presentation/theme';
+import { spacing, useTheme } from '@presentation/theme';
 import { Touchable } from '../controls/Touchable';
 import { useInputStyles } from '../controls/Input';
 import { Icon, type IconName } from '../display/Icon';
@@ -74,7 +74,12 @@ export function PickerField({
         style={[styles.box, Boolean(field.errorMessage) && styles.invalid]}
       >
         <Icon name={icon} />
-        <Text fill numberOfLines={2} color={valueText ? colors.text : colors.textSecondary}>
+        <Text
+          fill
+          numberOfLines={2}
+          style={{ paddingVertical: spacing.sm }}
+          color={valueText ? colors.text : colors.textSecondary}
+        >
           {valueText ?? placeholder}
         </Text>
       </Touchable>
