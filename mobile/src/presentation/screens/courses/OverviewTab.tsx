@@ -95,11 +95,11 @@ export function OverviewTab({ section, onSelectTab }: OverviewTabProps): ReactNo
   const assignmentsQuery = useAssignmentsQuery(section.id);
   const { member } = useSession();
   const isParticipant = member.role === 'student' || member.id === section.lecturerId;
-  const refetch = (): Promise<unknown> =>
+  const refetchOverview = (): Promise<unknown> =>
     Promise.all([sectionQuery.refetch(), assignmentsQuery.refetch()]);
 
   return (
-    <ScrollContent query={{ ...sectionQuery, refetch }}>
+    <ScrollContent query={{ ...sectionQuery, refetch: refetchOverview }}>
       {section.isArchived ? (
         <Notice tone="neutral" icon="archive-outline" message={t('courses.archivedNotice')} />
       ) : (
