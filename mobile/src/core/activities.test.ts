@@ -1,4 +1,9 @@
-import { calculateEndAt, getActivityPeriod, getSeatAvailability } from './activities';
+import {
+  calculateEndAt,
+  getActivityPeriod,
+  getSeatAvailability,
+  isActivityInProgress,
+} from './activities';
 
 const TUESDAY_MORNING = new Date('2027-03-09T09:41:00+07:00');
 
@@ -13,6 +18,24 @@ it.each([
 
   expect(getActivityPeriod(activity, TUESDAY_MORNING, 'Asia/Jakarta')).toBe(expectedPeriod);
 });
+
+it.each([
+  ['closed', '09:00', '12:00', true],
+  ['closed', '10:00', '12:00', false],
+  ['closed', '08:00', '09:00', false],
+  ['cancelled', '09:00', '12:00', false],
+] as const)(
+  'reports a %s activity from %s to %s as in progress: %p',
+  (status, start, end, expected) => {
+    const activity = {
+      status,
+      startAt: `2027-03-09T${start}:00+07:00`,
+      endAt: `2027-03-09T${end}:00+07:00`,
+    };
+
+    expect(isActivityInProgress(activity, TUESDAY_MORNING)).toBe(expected);
+  },
+);
 
 it.each([
   [500, null, 'available'],
