@@ -18,7 +18,7 @@ export function Badge({ label, hue = 'gray', icon }: BadgeProps): ReactNode {
   return (
     <Row gap="xs" paddingX="sm" style={[styles.badge, { backgroundColor: container }]}>
       {icon && <Icon name={icon} size={14} color={text} />}
-      <Text variant="badge" color={text} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="badge" color={text} numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </Row>

@@ -7,6 +7,7 @@ import {
 } from '@sivitas/contract';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { applyPendingMarks, countStatuses, type NumberedSession } from '@core/attendance';
 import { getSectionTitle, matchesMemberSearch } from '@core/names';
 import type { ScreenProps } from '@core/routes';
@@ -43,7 +44,14 @@ interface SessionProps {
 }
 
 function SessionAction({ session, isEditable }: SessionProps): ReactNode {
-  if (session.writes.some(write => write.refusalCode === null)) return <PendingBadge />;
+  if (session.writes.some(write => write.refusalCode === null)) {
+    // With large text the badge wraps, which leaves room for the title.
+    return (
+      <View style={{ maxWidth: 144 }}>
+        <PendingBadge />
+      </View>
+    );
+  }
   return isEditable && session.isOnServer && <SessionMenuButton session={session} />;
 }
 

@@ -56,7 +56,6 @@ export function ActivityHistoryScreen({ navigation }: ScreenProps<'ActivityHisto
   const entries = query.data ?? [];
   const certifiedEntries = entries.filter(entry => entry.certificateNumber !== null);
   const attendedCount = entries.filter(entry => entry.checkedInAt !== null).length;
-  const certificatesLabel = t('checkIns.history.certificates.label');
 
   const header = entries.length > 0 && (
     <>
@@ -67,7 +66,11 @@ export function ActivityHistoryScreen({ navigation }: ScreenProps<'ActivityHisto
             value={formatNumber(attendedCount)}
             label={t('checkIns.history.attended')}
           />
-          <Stat isOnHero value={formatNumber(certifiedEntries.length)} label={certificatesLabel} />
+          <Stat
+            isOnHero
+            value={formatNumber(certifiedEntries.length)}
+            label={t('checkIns.history.certificates.total', { count: certifiedEntries.length })}
+          />
         </Row>
         <Text variant="secondary" color={brandColors.onHero}>
           {t('checkIns.history.supplementHint')}
@@ -76,7 +79,7 @@ export function ActivityHistoryScreen({ navigation }: ScreenProps<'ActivityHisto
       <FilterChips
         choices={[
           { value: 'all', label: t('common.all') },
-          { value: 'certificates', label: certificatesLabel },
+          { value: 'certificates', label: t('checkIns.history.certificates.label') },
         ]}
         value={filter}
         onChange={setFilter}

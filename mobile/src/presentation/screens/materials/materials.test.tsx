@@ -115,9 +115,7 @@ describe('an upload', () => {
 
     await uploadFile(device, { name: 'catatan.pdf', bytes: Buffer.from('plain text') });
 
-    await waitFor(() =>
-      expect(screen.getByText('This type of file is not accepted here.')).toBeOnTheScreen(),
-    );
+    await waitFor(() => expect(screen.getByText(/Use a PDF, JPG or PNG/)).toBeOnTheScreen());
     expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 });

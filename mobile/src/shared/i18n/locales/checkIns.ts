@@ -115,6 +115,8 @@ const en = {
     },
     certificates: {
       label: 'Certificates',
+      total_one: 'Certificate',
+      total_other: 'Certificates',
       emptyTitle: 'No certificates yet',
       emptyMessage: 'Check in at an activity that offers one.',
     },
@@ -237,6 +239,8 @@ const id: typeof en = {
     },
     certificates: {
       label: 'Sertifikat',
+      total_one: 'Sertifikat',
+      total_other: 'Sertifikat',
       emptyTitle: 'Belum ada sertifikat',
       emptyMessage: 'Isi presensi di kegiatan yang menyediakan sertifikat.',
     },

@@ -43,7 +43,8 @@ const en = {
     thread_locked: 'This thread is locked.',
     weights_invalid: 'The weights must total 100%.',
     file_too_large: 'This file is too large. The limit is 20 MB.',
-    unsupported_file_type: 'This type of file is not accepted here.',
+    unsupported_file_type:
+      'This file cannot be used here. Use a PDF, JPG or PNG; photos and posters must be JPG or PNG.',
     rate_limited: 'Too many attempts. Wait a moment and try again.',
     internal_error: 'That did not work. Try again in a moment.',
     unavailable: 'The campus server is unavailable right now.',
@@ -115,7 +116,8 @@ const id: typeof en = {
     thread_locked: 'Topik ini dikunci.',
     weights_invalid: 'Total bobot harus 100%.',
     file_too_large: 'Berkas ini terlalu besar. Batasnya 20 MB.',
-    unsupported_file_type: 'Jenis berkas ini tidak diterima di sini.',
+    unsupported_file_type:
+      'Berkas ini tidak dapat dipakai di sini. Gunakan PDF, JPG, atau PNG; foto dan poster harus JPG atau PNG.',
     rate_limited: 'Terlalu banyak percobaan. Tunggu sebentar, lalu coba lagi.',
     internal_error: 'Belum berhasil. Coba beberapa saat lagi.',
     unavailable: 'Server kampus sedang tidak tersedia.',
