@@ -17,16 +17,14 @@ export function ContactBlock({ member: { email, phone } }: { member: Member }): 
   const showConfirmation = useConfirmation();
 
   function openContactUrl(url: string): void {
-    links
-      .openUrl(url)
-      .catch(() =>
-        showConfirmation({
-          icon: 'cellphone-off',
-          tone: 'warning',
-          title: t('members.noContactAppTitle'),
-          message: t('members.noContactAppMessage'),
-        }),
-      );
+    links.openUrl(url).catch(() =>
+      showConfirmation({
+        icon: 'cellphone-off',
+        tone: 'warning',
+        title: t('members.noContactAppTitle'),
+        message: t('members.noContactAppMessage'),
+      }),
+    );
   }
 
   return (
