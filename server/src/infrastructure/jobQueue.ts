@@ -65,7 +65,7 @@ export class JobQueue {
       startAfter,
       db: {
         executeSql: async (text, values) => ({
-          rows: await database.queryUnprepared(text, values),
+          rows: await database.queryRows(text, values),
         }),
       },
     });

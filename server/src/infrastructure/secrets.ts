@@ -25,6 +25,11 @@ export function signMessage(secretKey: string, message: string): Buffer {
   return createHmac('sha256', secretKey).update(message).digest();
 }
 
+/** `signMessage` as base64url. It allocates no Buffer, because a list signs a URL for each row. */
+export function signMessageAsText(secretKey: string, message: string): string {
+  return createHmac('sha256', secretKey).update(message).digest('base64url');
+}
+
 export function areSecretsEqual(first: string, second: string): boolean {
   return timingSafeEqual(Buffer.from(hashToken(first)), Buffer.from(hashToken(second)));
 }

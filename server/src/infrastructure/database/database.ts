@@ -126,7 +126,8 @@ export class Database {
   private async sendQuery<Row extends QueryResultRow>(
     query: QueryConfig,
   ): Promise<QueryResult<Row>> {
-    const config = { ...query, query_timeout: this.transaction?.queryTimeoutMs };
+    const timeoutMs = this.transaction?.queryTimeoutMs;
+    const config = timeoutMs ? { ...query, query_timeout: timeoutMs } : query;
     try {
       return await (this.transaction?.client ?? this.pool).query<Row>(config);
     } catch (error) {

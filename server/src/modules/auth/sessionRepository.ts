@@ -6,7 +6,8 @@ export interface SessionDevice {
   appVersion: string;
 }
 
-interface SessionRow extends Actor {
+interface SessionRow {
+  actor: Actor;
   active: boolean;
   institutionId: string;
   timezone: string;
@@ -37,9 +38,9 @@ export function findSession(
   tokenHash: string,
 ): Promise<SessionRow | undefined> {
   return database.queryFirstRow(
-    `SELECT member.id, member.role, member.full_name AS "fullName",
-       member.can_organize AS "canOrganize", member.active,
-       institution.id AS "institutionId", institution.timezone,
+    `SELECT json_build_object('id', member.id, 'role', member.role, 'fullName', member.full_name,
+         'canOrganize', member.can_organize) AS actor,
+       member.active, institution.id AS "institutionId", institution.timezone,
        session.last_used_at AS "lastUsedAt"
      FROM sessions session
      JOIN members member

@@ -38,7 +38,7 @@ export async function authenticateToken(
   const session = await findSession(dependencies.database, tokenHash);
   if (!session) throw new AppError('unauthenticated', 'the bearer token has no session');
 
-  const { active, institutionId, timezone, lastUsedAt, ...actor } = session;
+  const { actor, active, institutionId, timezone, lastUsedAt } = session;
   const idleMs = now.getTime() - Date.parse(lastUsedAt);
   if (idleMs > IDLE_TIMEOUT_MS) throw new AppError('unauthenticated', 'the session has expired');
   if (!active) throw new AppError('inactive', `member ${actor.id} is deactivated`);

@@ -14,7 +14,8 @@ export async function selectCourses(
   { query, cursor, limit }: CourseListQuery,
 ): Promise<Page<Course>> {
   const [afterTitle, afterId] = decodeCursor(cursor, textSortKeySchema) ?? ['', MIN_UUID];
-  const rows = await database.queryUnprepared<Course>(
+  const rows = await database.querySearchResults<Course>(
+    query,
     `SELECT ${COURSE_COLUMNS} FROM courses
      WHERE institution_id = $1 AND (title, id) > ($2, $3)
        AND ($4::text IS NULL OR matches_search(search_text, $4))

@@ -2,12 +2,12 @@ import { DAY_MS } from '@sivitas/contract';
 import type { InstitutionContext } from '../../context';
 import { AppError } from '../../errors';
 import type { Download } from '../../http/downloads';
-import { areSecretsEqual, signMessage } from '../../infrastructure/secrets';
+import { areSecretsEqual, signMessageAsText } from '../../infrastructure/secrets';
 import { openDownload } from './service';
 
 function createSignature(context: InstitutionContext, fileId: string, expires: number): string {
   const message = `image:${context.institutionId}:${fileId}:${expires}`;
-  return signMessage(context.config.secretKey, message).toString('base64url');
+  return signMessageAsText(context.config.secretKey, message);
 }
 
 /** The URL stays the same for a UTC day, so that phones can cache it, and expires a day later. */
