@@ -18,7 +18,7 @@ const STYLES = `
   .inline input { flex: 1; min-width: 0; padding: 12px; border: 1px solid #e5e7eb; border-radius: 12px; }
   .primary { padding: 12px 20px; border: 0; border-radius: 12px; color: #fff; background: #4f46e5; }
   .phone { box-sizing: content-box; width: 390px; height: 844px; border: 10px solid #111827;
-    border-radius: 36px; }`;
+    border-top-width: 24px; border-radius: 32px; }`;
 
 /** The shell of every page that the development tools serve. */
 export function renderToolPage(title: string, body: Html): Html {
