@@ -1,8 +1,15 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ComponentProps, ReactNode } from 'react';
+import { createIconSet } from '@react-native-vector-icons/common';
+import type { ReactNode } from 'react';
 import { useTheme } from '@presentation/theme';
+import { codePointByIconName } from './iconGlyphs';
 
-export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+// Gradle and CocoaPods copy this font from @react-native-vector-icons/material-design-icons.
+const MaterialDesignIcons = createIconSet(codePointByIconName, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type IconName = keyof typeof codePointByIconName;
 
 interface IconProps {
   name: IconName;
